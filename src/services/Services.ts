@@ -1,0 +1,23 @@
+import type { Clock } from './clock/Clock';
+import type { Cryptography } from './crypto/Cryptography';
+import type { DatabaseConnection } from './database/DatabaseConnection';
+import type { FileStore } from './files/FileStore';
+import type { KeyValueStore } from './keyValue/KeyValueStore';
+
+/** The facilities that the journal's storage needs. */
+export interface StorageServices {
+  openDatabase: () => Promise<DatabaseConnection>;
+  /** The document directory: persistent, and included in the phone's backup. */
+  documents: FileStore;
+  /** The cache directory: temporary files that the system may delete. */
+  cache: FileStore;
+  keyValueStore: KeyValueStore;
+  clock: Clock;
+  cryptography: Cryptography;
+}
+
+/** Every device and network facility. An entry point creates it and passes it to the app. */
+export interface Services extends StorageServices {
+  /** Secrets, kept on this device only. */
+  secureStore: KeyValueStore;
+}

@@ -1,0 +1,5 @@
+import type { Timestamp } from '@/domain/types';
+
+export interface Clock {
+  getTime(): Timestamp;
+}

@@ -1,0 +1,56 @@
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { HistoryEvent, Word } from '@/domain/types';
+import type { HistoryEntry } from '@/domain/views';
+
+import { getAuthor, type Journal } from './Journal';
+import { historyEvents, syncedProfiles, words } from './schema';
+
+export type HistoryEventContent = Pick<HistoryEvent, 'type' | 'at'> &
+  Partial<
+    Pick<
+      HistoryEvent,
+      'versionId' | 'field' | 'oldValue' | 'newValue' | 'oldMediaId' | 'newMediaId'
+    >
+  >;
+
+export function buildHistoryEvent(
+  journal: Journal,
+  word: Pick<Word, 'id' | 'profileId'>,
+  content: HistoryEventContent,
+): HistoryEvent {
+  return {
+    id: journal.cryptography.createId(),
+    profileId: word.profileId,
+    wordId: word.id,
+    versionId: null,
+    field: null,
+    oldValue: null,
+    newValue: null,
+    oldMediaId: null,
+    newMediaId: null,
+    ...getAuthor(journal),
+    ...content,
+  };
+}
+
+/** Returns the word's events, newest first. */
+export function listHistory(journal: Journal, wordId: string): Promise<HistoryEntry[]> {
+  const isOwn = sql`${historyEvents.authorId} is null or ${historyEvents.authorId} is ${syncedProfiles.authorId}`;
+  return journal.database.read((session) =>
+    session
+      .select({ ...getTableColumns(historyEvents), isOwn: isOwn.mapWith(Boolean) })
+      .from(words)
+      .innerJoin(
+        historyEvents,
+        and(eq(historyEvents.profileId, words.profileId), eq(historyEvents.wordId, words.id)),
+      )
+      .leftJoin(syncedProfiles, eq(syncedProfiles.profileId, words.profileId))
+      .where(eq(words.id, wordId))
+      .orderBy(
+        sql`${historyEvents.type} = 'created'`,
+        desc(historyEvents.at),
+        desc(historyEvents.id),
+      ),
+  );
+}

@@ -1,0 +1,86 @@
+import { eq } from 'drizzle-orm';
+
+import type { ChangedFields, LocalChange, SyncEntity } from '@/domain/changes';
+import type { WordMediaReference } from '@/domain/media';
+import type { HistoryEvent, Profile, Version, Word } from '@/domain/types';
+
+import { insertRows } from './database/bulk';
+import type { Session } from './database/Database';
+import type { Journal } from './Journal';
+import type { WordRecords } from './records';
+import { mediaTransfers, outbox, syncedProfiles } from './schema';
+
+export interface QueuedWork {
+  changes: LocalChange[];
+  /** Files that the changes introduce. They are uploaded after the changes. */
+  media?: WordMediaReference[];
+}
+
+/** Queues the result of `createWork` for the server. Does nothing for a profile that does not sync. */
+export async function enqueueWork(
+  journal: Journal,
+  session: Session,
+  profileId: string,
+  createWork: () => QueuedWork,
+): Promise<void> {
+  const syncedProfile = await session
+    .select({ profileId: syncedProfiles.profileId })
+    .from(syncedProfiles)
+    .where(eq(syncedProfiles.profileId, profileId))
+    .get();
+  if (!syncedProfile) return;
+
+  const { changes, media = [] } = createWork();
+  const outboxRows = changes.map((change) => ({
+    ...change,
+    id: journal.cryptography.createId(),
+    profileId,
+  }));
+  const transferRows = media.map((reference) => ({
+    ...reference,
+    profileId,
+    direction: 'upload' as const,
+  }));
+  await insertRows(session, outbox, outboxRows, 'skip');
+  await insertRows(session, mediaTransfers, transferRows, 'skip');
+}
+
+export function createUpsertChange(
+  entity: SyncEntity,
+  record: Pick<Word, 'id' | 'updatedAt'>,
+  wordId: string | null,
+  fields: ChangedFields,
+): LocalChange {
+  const { id: recordId, updatedAt } = record;
+  return { entity, recordId, wordId, updatedAt, action: { operation: 'upsert', fields } };
+}
+
+export function createProfileChange(profile: Profile): LocalChange {
+  const { name, birthDate, color, avatarMediaId, createdAt } = profile;
+  const fields = { name, birthDate, color, avatarMediaId, createdAt };
+  return createUpsertChange('profile', profile, null, fields);
+}
+
+function createWordChange(word: Word): LocalChange {
+  const { id, profileId, updatedAt, deletedAt, ...fields } = word;
+  return createUpsertChange('word', word, id, fields);
+}
+
+function createVersionChange(version: Version): LocalChange {
+  const { id, profileId, updatedAt, deletedAt, ...fields } = version;
+  return createUpsertChange('version', version, version.wordId, fields);
+}
+
+function createHistoryEventChange(event: HistoryEvent): LocalChange {
+  const { id, profileId, ...fields } = event;
+  return createUpsertChange('historyEvent', { id, updatedAt: event.at }, event.wordId, fields);
+}
+
+/** Returns the changes that send every field of `records`. */
+export function createRecordChanges(records: Partial<WordRecords>): LocalChange[] {
+  return [
+    ...(records.words ?? []).map(createWordChange),
+    ...(records.versions ?? []).map(createVersionChange),
+    ...(records.historyEvents ?? []).map(createHistoryEventChange),
+  ];
+}

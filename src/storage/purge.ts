@@ -1,0 +1,102 @@
+import { and, eq, lte, or } from 'drizzle-orm';
+
+import { DAY_MS } from '@/domain/calendarDate';
+import { DELETED_RETENTION_DAYS } from '@/domain/limits';
+import { listMediaReferences, type MediaReference } from '@/domain/media';
+import type { DeletedItem } from '@/domain/views';
+
+import { insertRows, isAmong } from './database/bulk';
+import type { Session } from './database/Database';
+import { requireWord } from './deletion';
+import { getNextUpdatedAt, type Journal } from './Journal';
+import { writeAndReleaseMedia } from './mediaFiles';
+import { enqueueWork } from './outbox';
+import { refreshWordSummaries } from './records';
+import { historyEvents, profiles, tombstones, versions, words } from './schema';
+import { requireVersion } from './versions';
+
+/**
+ * Permanently deletes words and versions of one profile with their history, leaves a tombstone
+ * for each, and returns the files that they named. It checks no rule and queues nothing.
+ */
+export async function purgeRecords(
+  session: Session,
+  profileId: string,
+  { wordIds, versionIds }: { wordIds: string[]; versionIds: string[] },
+): Promise<MediaReference[]> {
+  const purgedVersions = await session
+    .delete(versions)
+    .where(or(isAmong(versions.id, versionIds), isAmong(versions.wordId, wordIds)))
+    .returning();
+  const parentWordIds = purgedVersions.map(({ wordId }) => wordId);
+  const purgedEvents = await session
+    .delete(historyEvents)
+    .where(
+      and(
+        eq(historyEvents.profileId, profileId),
+        isAmong(historyEvents.wordId, [...wordIds, ...parentWordIds]),
+        or(isAmong(historyEvents.wordId, wordIds), isAmong(historyEvents.versionId, versionIds)),
+      ),
+    )
+    .returning();
+  const purgedWords = await session.delete(words).where(isAmong(words.id, wordIds)).returning();
+
+  const purgedIds = [...wordIds, ...versionIds, ...purgedVersions.map(({ id }) => id)];
+  await insertRows(
+    session,
+    tombstones,
+    purgedIds.map((id) => ({ id })),
+    'skip',
+  );
+  await refreshWordSummaries(session, parentWordIds);
+  return listMediaReferences({
+    words: purgedWords,
+    versions: purgedVersions,
+    historyEvents: purgedEvents,
+  });
+}
+
+/** "Delete now": permanently deletes an entry of Recently deleted. */
+export function purgeDeletedItem(
+  journal: Journal,
+  { entity, id }: Pick<DeletedItem, 'entity' | 'id'>,
+): Promise<void> {
+  return writeAndReleaseMedia(journal, async (session) => {
+    const record = await (entity === 'word' ? requireWord : requireVersion)(session, id);
+    // Sync can restore a record while the confirmation is on screen.
+    if (record.deletedAt === null) return [];
+    const updatedAt = getNextUpdatedAt(journal, record);
+    await enqueueWork(journal, session, record.profileId, () => ({
+      changes: [{ entity, recordId: id, wordId: null, updatedAt, action: { operation: 'purge' } }],
+    }));
+    return purgeRecords(session, record.profileId, {
+      wordIds: entity === 'word' ? [id] : [],
+      versionIds: entity === 'version' ? [id] : [],
+    });
+  });
+}
+
+/** Permanently deletes what has been in Recently deleted for 30 days. */
+export function purgeExpiredItems(journal: Journal): Promise<void> {
+  const expiryTime = journal.clock.getTime() - DELETED_RETENTION_DAYS * DAY_MS;
+  return writeAndReleaseMedia(journal, async (session) => {
+    const selectExpiredRows = (
+      table: typeof words | typeof versions,
+    ): Promise<{ id: string; profileId: string }[]> =>
+      session
+        .select({ id: table.id, profileId: table.profileId })
+        .from(table)
+        .where(lte(table.deletedAt, expiryTime));
+    const expiredWords = await selectExpiredRows(words);
+    const expiredVersions = await selectExpiredRows(versions);
+
+    const references: MediaReference[][] = [];
+    for (const profile of await session.select({ id: profiles.id }).from(profiles)) {
+      const listIds = (rows: typeof expiredWords): string[] =>
+        rows.filter(({ profileId }) => profileId === profile.id).map(({ id }) => id);
+      const ids = { wordIds: listIds(expiredWords), versionIds: listIds(expiredVersions) };
+      references.push(await purgeRecords(session, profile.id, ids));
+    }
+    return references.flat();
+  });
+}
