@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(
+  ...['app', 'src', 'assets'].map((name) => path.join(__dirname, '..', name)),
+);
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,4 @@
+import { registerApp } from '@/bootstrap/registerApp';
+import { createPhoneServices } from '@/services/createPhoneServices';
+
+registerApp(createPhoneServices);

@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+
+import type { Application } from '@/application/createApplication';
+import type { Services } from '@/services/Services';
+
+export const ApplicationContext = createContext<Application | null>(null);
+
+export function useApplication(): Application {
+  const application = use(ApplicationContext);
+  if (!application) throw new Error('useApplication requires an ApplicationContext provider');
+  return application;
+}
+
+export function useServices(): Services {
+  return useApplication().services;
+}
