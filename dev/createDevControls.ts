@@ -1,8 +1,12 @@
 import type { Application } from '@/application/createApplication';
 
+import { devClock, type DevClock } from './standIns/devClock';
+
 /** What the control panel can do. Browser tests call the same object as `devControls`. */
 export interface DevControls {
   application: Application;
+  /** Only the browser uses this clock. */
+  clock: DevClock;
 }
 
 declare global {
@@ -10,5 +14,5 @@ declare global {
 }
 
 export function createDevControls(application: Application): DevControls {
-  return { application };
+  return { application, clock: devClock };
 }

@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 
 import { createPhoneServices } from '@/services/createPhoneServices';
+import { expoDevice } from '@/services/device/expoDevice';
 import type { Services } from '@/services/Services';
 
 import { createBrowserFileStore } from './standIns/browserFileStore';
 import { browserSecureStore } from './standIns/browserSecureStore';
+import { devClock } from './standIns/devClock';
 
 /** Replaces what has no browser implementation. */
 function createBrowserStandIns(): Partial<Services> {
@@ -12,6 +14,11 @@ function createBrowserStandIns(): Partial<Services> {
     documents: createBrowserFileStore('documents'),
     cache: createBrowserFileStore('cache'),
     secureStore: browserSecureStore,
+    clock: devClock,
+    device: {
+      ...expoDevice,
+      openSettings: async () => alert('On a phone this opens the system settings.'),
+    },
   };
 }
 

@@ -1,7 +1,11 @@
+import type { AppLifecycle } from './appState/AppLifecycle';
+import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
 import type { Cryptography } from './crypto/Cryptography';
 import type { DatabaseConnection } from './database/DatabaseConnection';
+import type { Device } from './device/Device';
 import type { FileStore } from './files/FileStore';
+import type { Haptics } from './haptics/Haptics';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 
 /** The facilities that the journal's storage needs. */
@@ -20,4 +24,8 @@ export interface StorageServices {
 export interface Services extends StorageServices {
   /** Secrets, kept on this device only. */
   secureStore: KeyValueStore;
+  appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
+  device: Device;
+  haptics: Haptics;
 }

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
+import { nativeAppLifecycle } from './appState/nativeAppLifecycle';
+import { expoClipboard } from './clipboard/expoClipboard';
 import { systemClock } from './clock/systemClock';
 import { expoCryptography } from './crypto/expoCryptography';
 import { openSqliteDatabase } from './database/sqliteDatabase';
+import { expoDevice } from './device/expoDevice';
 import { createExpoFileStore } from './files/expoFileStore';
+import { expoHaptics } from './haptics/expoHaptics';
 import { secureKeyValueStore } from './keyValue/secureKeyValueStore';
 import type { Services } from './Services';
 
@@ -18,5 +22,9 @@ export function createPhoneServices(): Services {
     secureStore: secureKeyValueStore,
     clock: systemClock,
     cryptography: expoCryptography,
+    appLifecycle: nativeAppLifecycle,
+    clipboard: expoClipboard,
+    device: expoDevice,
+    haptics: expoHaptics,
   };
 }

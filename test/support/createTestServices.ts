@@ -1,3 +1,4 @@
+import { createTestDeviceServices } from './deviceServices';
 import { createMemoryKeyValueStore, createTestStorageServices } from './storageServices';
 
 /** One device's stand-ins for every service, with their test controls. */
@@ -5,6 +6,7 @@ export function createTestServices() {
   const storageServices = createTestStorageServices();
   return {
     ...storageServices,
+    ...createTestDeviceServices(),
     secureStore: createMemoryKeyValueStore(),
   };
 }

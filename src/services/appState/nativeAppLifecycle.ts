@@ -1,0 +1,18 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLifecycle, LifecycleState } from './AppLifecycle';
+
+// iOS reports `unknown` during launch.
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'background' || status === 'inactive' ? status : 'active';
+}
+
+export const nativeAppLifecycle: AppLifecycle = {
+  getState: () => toLifecycleState(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) =>
+      listener(toLifecycleState(status)),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+
+import type { Device } from './Device';
+
+export const expoDevice: Device = {
+  getAppVersion: () => Constants.expoConfig?.version ?? '',
+  openSettings: () => openSettings(),
+  keepAwake(tag) {
+    // Both calls reject while Android has no activity, when there is no screen to keep on.
+    const activation = activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+  },
+};

@@ -1,0 +1,6 @@
+/** `light` accompanies play, `medium` record and `success` save. */
+export type HapticFeedback = 'light' | 'medium' | 'success';
+
+export interface Haptics {
+  play(feedback: HapticFeedback): void;
+}
