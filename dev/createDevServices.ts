@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 
 import { createBrowserFileStore } from './standIns/browserFileStore';
 import { browserSecureStore } from './standIns/browserSecureStore';
+import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
 
 /** Replaces what has no browser implementation. */
@@ -14,6 +15,8 @@ function createBrowserStandIns(): Partial<Services> {
     documents: createBrowserFileStore('documents'),
     cache: createBrowserFileStore('cache'),
     secureStore: browserSecureStore,
+    sharing: browserSharing,
+    printer: browserPrinter,
     clock: devClock,
     device: {
       ...expoDevice,

@@ -4,9 +4,12 @@ import type { Clock } from './clock/Clock';
 import type { Cryptography } from './crypto/Cryptography';
 import type { DatabaseConnection } from './database/DatabaseConnection';
 import type { Device } from './device/Device';
+import type { DocumentPicker } from './documentPicker/DocumentPicker';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { Printer } from './printer/Printer';
+import type { Sharing } from './sharing/Sharing';
 
 /** The facilities that the journal's storage needs. */
 export interface StorageServices {
@@ -24,6 +27,9 @@ export interface StorageServices {
 export interface Services extends StorageServices {
   /** Secrets, kept on this device only. */
   secureStore: KeyValueStore;
+  sharing: Sharing;
+  documentPicker: DocumentPicker;
+  printer: Printer;
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
   device: Device;

@@ -7,10 +7,13 @@ import { systemClock } from './clock/systemClock';
 import { expoCryptography } from './crypto/expoCryptography';
 import { openSqliteDatabase } from './database/sqliteDatabase';
 import { expoDevice } from './device/expoDevice';
+import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
 import { createExpoFileStore } from './files/expoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
 import { secureKeyValueStore } from './keyValue/secureKeyValueStore';
+import { expoPrinter } from './printer/expoPrinter';
 import type { Services } from './Services';
+import { phoneSharing } from './sharing/phoneSharing';
 
 /** Creating the services calls no native module; each one does so when it is first used. */
 export function createPhoneServices(): Services {
@@ -20,6 +23,9 @@ export function createPhoneServices(): Services {
     cache: createExpoFileStore(() => Paths.cache),
     keyValueStore: AsyncStorage,
     secureStore: secureKeyValueStore,
+    sharing: phoneSharing,
+    documentPicker: expoDocumentPicker,
+    printer: expoPrinter,
     clock: systemClock,
     cryptography: expoCryptography,
     appLifecycle: nativeAppLifecycle,

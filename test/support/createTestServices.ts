@@ -1,4 +1,5 @@
 import { createTestDeviceServices } from './deviceServices';
+import { createTestDocumentPicker, createTestPrinter, createTestSharing } from './documentServices';
 import { createMemoryKeyValueStore, createTestStorageServices } from './storageServices';
 
 /** One device's stand-ins for every service, with their test controls. */
@@ -8,6 +9,9 @@ export function createTestServices() {
     ...storageServices,
     ...createTestDeviceServices(),
     secureStore: createMemoryKeyValueStore(),
+    sharing: createTestSharing(storageServices),
+    documentPicker: createTestDocumentPicker(storageServices),
+    printer: createTestPrinter(storageServices),
   };
 }
 
