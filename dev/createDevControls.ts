@@ -1,12 +1,14 @@
 import type { Application } from '@/application/createApplication';
 
 import { devClock, type DevClock } from './standIns/devClock';
+import type { FakeBilling } from './standIns/fakeBilling';
 
 /** What the control panel can do. Browser tests call the same object as `devControls`. */
 export interface DevControls {
   application: Application;
   /** Only the browser uses this clock. */
   clock: DevClock;
+  billing: FakeBilling;
 }
 
 declare global {
@@ -14,5 +16,5 @@ declare global {
 }
 
 export function createDevControls(application: Application): DevControls {
-  return { application, clock: devClock };
+  return { application, clock: devClock, billing: application.services.billing as FakeBilling };
 }

@@ -8,6 +8,7 @@ import { createBrowserFileStore } from './standIns/browserFileStore';
 import { browserSecureStore } from './standIns/browserSecureStore';
 import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
+import { createFakeBilling } from './standIns/fakeBilling';
 
 /** Replaces what has no browser implementation. */
 function createBrowserStandIns(): Partial<Services> {
@@ -26,8 +27,9 @@ function createBrowserStandIns(): Partial<Services> {
 }
 
 export function createDevServices(): Services {
-  return {
+  const services = {
     ...createPhoneServices(),
     ...(Platform.OS === 'web' ? createBrowserStandIns() : {}),
   };
+  return { ...services, billing: createFakeBilling(services) };
 }

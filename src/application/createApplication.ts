@@ -1,27 +1,42 @@
+import { loadEntitlementStore, type EntitlementStore } from '@/billing/entitlementStore';
+import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Services } from '@/services/Services';
 import { openJournal, type Journal } from '@/storage/Journal';
+import { purgeExpiredItems } from '@/storage/purge';
 
 /** The app's long-lived objects, free of React. */
 export interface Application {
   services: Services;
   journal: Journal;
+  entitlements: EntitlementStore;
   /** Starts background work. Call it after the first screen is shown. */
   start(): void;
   /** Stops background work and closes the database. */
   stop(): Promise<void>;
 }
 
+function startPurging(services: Services, journal: Journal): () => void {
+  // A failed purge deletes nothing, and the next foreground repeats it.
+  const purgeItems = (): void => void purgeExpiredItems(journal).catch(() => undefined);
+  purgeItems();
+  return subscribeToForeground(services.appLifecycle, purgeItems);
+}
+
 /** Waits only for local storage, never for the network or the store. */
 export async function createApplication(services: Services): Promise<Application> {
-  const journal = await openJournal(services, () => ({
-    unlimitedWords: false,
-    extraProfiles: false,
-  }));
+  const entitlements = await loadEntitlementStore(services);
+  const journal = await openJournal(services, entitlements.getState);
+  const stopFunctions: (() => void)[] = [];
   return {
     services,
     journal,
-    start() {},
+    entitlements,
+    start() {
+      stopFunctions.push(entitlements.start());
+      stopFunctions.push(startPurging(services, journal));
+    },
     async stop() {
+      stopFunctions.forEach((stopWork) => stopWork());
       await journal.database.close();
     },
   };

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './appState/AppLifecycle';
+import type { Billing } from './billing/Billing';
 import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
 import type { Cryptography } from './crypto/Cryptography';
@@ -34,4 +35,5 @@ export interface Services extends StorageServices {
   clipboard: Clipboard;
   device: Device;
   haptics: Haptics;
+  billing: Billing;
 }

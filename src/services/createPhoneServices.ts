@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
 import { nativeAppLifecycle } from './appState/nativeAppLifecycle';
+import { unavailableBilling } from './billing/unavailableBilling';
 import { expoClipboard } from './clipboard/expoClipboard';
 import { systemClock } from './clock/systemClock';
 import { expoCryptography } from './crypto/expoCryptography';
@@ -32,5 +33,6 @@ export function createPhoneServices(): Services {
     clipboard: expoClipboard,
     device: expoDevice,
     haptics: expoHaptics,
+    billing: unavailableBilling,
   };
 }

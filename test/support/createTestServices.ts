@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../../dev/standIns/fakeBilling';
 import { createTestDeviceServices } from './deviceServices';
 import { createTestDocumentPicker, createTestPrinter, createTestSharing } from './documentServices';
 import { createMemoryKeyValueStore, createTestStorageServices } from './storageServices';
@@ -8,6 +9,7 @@ export function createTestServices() {
   return {
     ...storageServices,
     ...createTestDeviceServices(),
+    billing: createFakeBilling(storageServices),
     secureStore: createMemoryKeyValueStore(),
     sharing: createTestSharing(storageServices),
     documentPicker: createTestDocumentPicker(storageServices),
