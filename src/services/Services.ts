@@ -1,14 +1,18 @@
 import type { AppLifecycle } from './appState/AppLifecycle';
 import type { Billing } from './billing/Billing';
+import type { Camera } from './camera/Camera';
 import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
 import type { Cryptography } from './crypto/Cryptography';
 import type { DatabaseConnection } from './database/DatabaseConnection';
+import type { DateTimePickers } from './dateTimePickers/DateTimePickers';
 import type { Device } from './device/Device';
 import type { DocumentPicker } from './documentPicker/DocumentPicker';
 import type { FileStore } from './files/FileStore';
 import type { Haptics } from './haptics/Haptics';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { PhotoEncoder } from './photos/PhotoEncoder';
+import type { PhotoLibrary } from './photos/PhotoLibrary';
 import type { Printer } from './printer/Printer';
 import type { Sharing } from './sharing/Sharing';
 
@@ -33,6 +37,10 @@ export interface Services extends StorageServices {
   printer: Printer;
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  photoEncoder: PhotoEncoder;
+  dateTimePickers: DateTimePickers;
   device: Device;
   haptics: Haptics;
   billing: Billing;

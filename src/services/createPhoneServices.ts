@@ -3,15 +3,19 @@ import { Paths } from 'expo-file-system';
 
 import { nativeAppLifecycle } from './appState/nativeAppLifecycle';
 import { unavailableBilling } from './billing/unavailableBilling';
+import { expoCamera } from './camera/expoCamera';
 import { expoClipboard } from './clipboard/expoClipboard';
 import { systemClock } from './clock/systemClock';
 import { expoCryptography } from './crypto/expoCryptography';
 import { openSqliteDatabase } from './database/sqliteDatabase';
+import { expoDateTimePickers } from './dateTimePickers/expoDateTimePickers';
 import { expoDevice } from './device/expoDevice';
 import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
 import { createExpoFileStore } from './files/expoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
 import { secureKeyValueStore } from './keyValue/secureKeyValueStore';
+import { expoPhotoEncoder } from './photos/expoPhotoEncoder';
+import { expoPhotoLibrary } from './photos/expoPhotoLibrary';
 import { expoPrinter } from './printer/expoPrinter';
 import type { Services } from './Services';
 import { phoneSharing } from './sharing/phoneSharing';
@@ -31,6 +35,10 @@ export function createPhoneServices(): Services {
     cryptography: expoCryptography,
     appLifecycle: nativeAppLifecycle,
     clipboard: expoClipboard,
+    camera: expoCamera,
+    photoLibrary: expoPhotoLibrary,
+    photoEncoder: expoPhotoEncoder,
+    dateTimePickers: expoDateTimePickers,
     device: expoDevice,
     haptics: expoHaptics,
     billing: unavailableBilling,

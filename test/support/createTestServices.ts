@@ -1,6 +1,8 @@
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
+import { testDateTimePickers } from './dateTimePickers';
 import { createTestDeviceServices } from './deviceServices';
 import { createTestDocumentPicker, createTestPrinter, createTestSharing } from './documentServices';
+import { createTestPhotoServices } from './photoServices';
 import { createMemoryKeyValueStore, createTestStorageServices } from './storageServices';
 
 /** One device's stand-ins for every service, with their test controls. */
@@ -10,6 +12,8 @@ export function createTestServices() {
     ...storageServices,
     ...createTestDeviceServices(),
     billing: createFakeBilling(storageServices),
+    ...createTestPhotoServices(storageServices.disk),
+    dateTimePickers: testDateTimePickers,
     secureStore: createMemoryKeyValueStore(),
     sharing: createTestSharing(storageServices),
     documentPicker: createTestDocumentPicker(storageServices),
