@@ -5,6 +5,7 @@ import { expoDevice } from '@/services/device/expoDevice';
 import type { Services } from '@/services/Services';
 
 import { createBrowserFileStore } from './standIns/browserFileStore';
+import { browserRecorder } from './standIns/browserRecorder';
 import { browserSecureStore } from './standIns/browserSecureStore';
 import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
@@ -16,6 +17,7 @@ function createBrowserStandIns(): Partial<Services> {
     documents: createBrowserFileStore('documents'),
     cache: createBrowserFileStore('cache'),
     secureStore: browserSecureStore,
+    recorder: browserRecorder,
     sharing: browserSharing,
     printer: browserPrinter,
     clock: devClock,

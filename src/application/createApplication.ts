@@ -1,3 +1,4 @@
+import { createPlaybackController, type PlaybackController } from '@/audio/playbackController';
 import { loadEntitlementStore, type EntitlementStore } from '@/billing/entitlementStore';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Services } from '@/services/Services';
@@ -9,6 +10,7 @@ export interface Application {
   services: Services;
   journal: Journal;
   entitlements: EntitlementStore;
+  playback: PlaybackController;
   /** Starts background work. Call it after the first screen is shown. */
   start(): void;
   /** Stops background work and closes the database. */
@@ -26,13 +28,16 @@ function startPurging(services: Services, journal: Journal): () => void {
 export async function createApplication(services: Services): Promise<Application> {
   const entitlements = await loadEntitlementStore(services);
   const journal = await openJournal(services, entitlements.getState);
+  const playback = createPlaybackController(journal, services);
   const stopFunctions: (() => void)[] = [];
   return {
     services,
     journal,
     entitlements,
+    playback,
     start() {
       stopFunctions.push(entitlements.start());
+      stopFunctions.push(playback.start());
       stopFunctions.push(startPurging(services, journal));
     },
     async stop() {

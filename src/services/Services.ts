@@ -1,4 +1,6 @@
 import type { AppLifecycle } from './appState/AppLifecycle';
+import type { Player } from './audio/Player';
+import type { Recorder } from './audio/Recorder';
 import type { Billing } from './billing/Billing';
 import type { Camera } from './camera/Camera';
 import type { Clipboard } from './clipboard/Clipboard';
@@ -36,6 +38,8 @@ export interface Services extends StorageServices {
   documentPicker: DocumentPicker;
   printer: Printer;
   appLifecycle: AppLifecycle;
+  player: Player;
+  recorder: Recorder;
   clipboard: Clipboard;
   camera: Camera;
   photoLibrary: PhotoLibrary;

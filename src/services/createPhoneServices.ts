@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
 import { nativeAppLifecycle } from './appState/nativeAppLifecycle';
+import { createExpoPlayer } from './audio/expoPlayer';
+import { createExpoRecorder } from './audio/expoRecorder';
 import { unavailableBilling } from './billing/unavailableBilling';
 import { expoCamera } from './camera/expoCamera';
 import { expoClipboard } from './clipboard/expoClipboard';
@@ -34,6 +36,8 @@ export function createPhoneServices(): Services {
     clock: systemClock,
     cryptography: expoCryptography,
     appLifecycle: nativeAppLifecycle,
+    player: createExpoPlayer(),
+    recorder: createExpoRecorder(),
     clipboard: expoClipboard,
     camera: expoCamera,
     photoLibrary: expoPhotoLibrary,

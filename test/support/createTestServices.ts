@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
+import { createTestPlayer, createTestRecorder } from './audioServices';
 import { testDateTimePickers } from './dateTimePickers';
 import { createTestDeviceServices } from './deviceServices';
 import { createTestDocumentPicker, createTestPrinter, createTestSharing } from './documentServices';
@@ -13,6 +14,8 @@ export function createTestServices() {
     ...createTestDeviceServices(),
     billing: createFakeBilling(storageServices),
     ...createTestPhotoServices(storageServices.disk),
+    player: createTestPlayer(),
+    recorder: createTestRecorder(storageServices.documents),
     dateTimePickers: testDateTimePickers,
     secureStore: createMemoryKeyValueStore(),
     sharing: createTestSharing(storageServices),
