@@ -1,0 +1,27 @@
+const TIME_SLICE_MS = 24;
+
+/** The user stopped a long operation. It has changed nothing. */
+export class CancelledError extends Error {
+  constructor() {
+    super('The signal was aborted');
+    this.name = 'CancelledError';
+  }
+}
+
+export type Yielder = () => Promise<void>;
+
+/**
+ * Returns a function to await between the steps of long work. It lets the UI run after each time
+ * slice, and throws `CancelledError` once `signal` is aborted.
+ */
+export function createYielder(signal?: AbortSignal): Yielder {
+  let sliceStartTime = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
+      // Awaiting a resolved promise is not enough: touches and frames need a macrotask.
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceStartTime = Date.now();
+    }
+    if (signal?.aborted) throw new CancelledError();
+  };
+}
