@@ -1,5 +1,6 @@
 import type { Application } from '@/application/createApplication';
 
+import { loadSampleFamily, type SampleFamilyIds } from './sampleFamily/loadSampleFamily';
 import { devClock, type DevClock } from './standIns/devClock';
 import type { FakeBilling } from './standIns/fakeBilling';
 
@@ -9,6 +10,7 @@ export interface DevControls {
   /** Only the browser uses this clock. */
   clock: DevClock;
   billing: FakeBilling;
+  loadSampleFamily(): Promise<SampleFamilyIds>;
 }
 
 declare global {
@@ -16,5 +18,10 @@ declare global {
 }
 
 export function createDevControls(application: Application): DevControls {
-  return { application, clock: devClock, billing: application.services.billing as FakeBilling };
+  return {
+    application,
+    clock: devClock,
+    billing: application.services.billing as FakeBilling,
+    loadSampleFamily: () => loadSampleFamily(application.journal),
+  };
 }
