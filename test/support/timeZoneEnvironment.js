@@ -1,0 +1,21 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/**
+ * Gives tests `setTimeZone(name)`. A test cannot set `TZ` itself, because its `process.env` is a
+ * copy. Select it with the docblock `@jest-environment ./test/support/timeZoneEnvironment.js`.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
