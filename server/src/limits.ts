@@ -12,3 +12,6 @@ export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 export const SUBSCRIPTION_GRACE_MS = 7 * DAY_MS;
 export const DELETED_RETENTION_MS = 30 * DAY_MS;
 export const UNREFERENCED_MEDIA_GRACE_MS = DAY_MS;
+
+/** What one word, version or history event counts toward the account's quota. */
+export const RECORD_QUOTA_BYTES = 1024;

@@ -1,0 +1,81 @@
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server, type Socket } from 'socket.io';
+import { authenticateToken, isOwner, requireSubscription } from '../access/service.js';
+import type { Context } from '../context.js';
+import { convertToApiError } from '../http/errorHandler.js';
+import { MAX_JSON_BYTES } from '../limits.js';
+import { AdapterPool } from './AdapterPool.js';
+
+type Dependencies = Omit<Context, 'realtime'>;
+
+/** Emits `profile:changed` to the sockets of every server process. */
+export class Realtime {
+  private readonly io: Server;
+  private readonly adapterPool: AdapterPool;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { config, logger } = dependencies;
+    this.adapterPool = new AdapterPool(config.DATABASE_URL, logger, () => this.resetConnections());
+    this.io = new Server({
+      // Without HTTP long-polling, a load balancer needs no sticky sessions.
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_JSON_BYTES,
+      adapter: createAdapter(this.adapterPool.pool, {
+        errorHandler: (error) => logger.warn({ error }, 'socket adapter failed'),
+      }),
+    });
+    this.io.use((socket, next) => {
+      this.joinRooms(socket).then(
+        () => next(),
+        (error: unknown) => {
+          const { code, message } = convertToApiError(error, logger);
+          next(Object.assign(new Error(message), { data: { code } }));
+        },
+      );
+    });
+    // A revocation during the handshake finds no connected socket, so check once more.
+    this.io.on('connection', (socket) => {
+      authenticateToken(dependencies, socket.handshake.auth.token).catch(() =>
+        socket.disconnect(true),
+      );
+    });
+  }
+
+  attach(httpServer: HttpServer): void {
+    this.io.attach(httpServer);
+  }
+
+  /** Call after the commit. */
+  emitProfileChanged({ id, accountId }: { id: string; accountId: string }): void {
+    this.io.to([`profile:${id}`, `owner:${accountId}`]).emit('profile:changed', id);
+  }
+
+  disconnectSockets(scope: 'account' | 'member' | 'session', id: string): void {
+    this.io.in(`${scope}:${id}`).disconnectSockets(true);
+  }
+
+  /** Also closes the attached HTTP server, and waits for its open requests. */
+  async close(): Promise<void> {
+    await this.io.close();
+    await this.adapterPool.close();
+  }
+
+  private async joinRooms(socket: Socket): Promise<void> {
+    const caller = await authenticateToken(this.dependencies, socket.handshake.auth.token);
+    requireSubscription(caller, this.dependencies.getTime());
+    const roleRooms = isOwner(caller)
+      ? [`owner:${caller.accountId}`]
+      : [`profile:${caller.memberProfileId}`, `member:${caller.memberId}`];
+    await socket.join([`account:${caller.accountId}`, `session:${caller.sessionId}`, ...roleRooms]);
+  }
+
+  /**
+   * Events and revocations from other processes were missed. Closing the transports makes clients
+   * reconnect, authenticate and pull.
+   */
+  private resetConnections(): void {
+    for (const socket of this.io.of('/').sockets.values()) socket.conn.close();
+  }
+}
