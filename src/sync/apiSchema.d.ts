@@ -569,6 +569,8 @@ export interface components {
     PushResponse: {
       /** @description In the order of `changes`. */
       results: components['schemas']['ChangeResult'][];
+      /** @description The new head, if a pull would only return what this push sent. */
+      cursor?: string;
     };
     ChangeResult:
       | {

@@ -12,6 +12,7 @@ import {
  */
 export class RecordSet {
   readonly changedRecords = new Set<StoredRecord>();
+  readonly createdRecords = new Set<StoredRecord>();
   readonly removedEventIds: string[] = [];
   /** Files that purged records referenced. */
   readonly releasedMediaIds: string[] = [];
@@ -45,6 +46,7 @@ export class RecordSet {
 
   addRecord(record: StoredRecord): void {
     this.indexRecord(record);
+    this.createdRecords.add(record);
     this.changedRecords.add(record);
     if (record.data.entity !== 'tombstone') this.addedRecordCount += 1;
   }

@@ -21,7 +21,12 @@ export const pushRequestSchema = pushEnvelopeSchema
   .meta({ id: 'PushRequest' });
 
 export const pushResponseSchema = z
-  .object({ results: z.array(changeResultSchema).describe('In the order of `changes`.') })
+  .object({
+    results: z.array(changeResultSchema).describe('In the order of `changes`.'),
+    cursor: cursorSchema
+      .optional()
+      .describe('The new head, if a pull would only return what this push sent.'),
+  })
   .meta({ id: 'PushResponse' });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
