@@ -3,6 +3,7 @@ import type { Application } from '@/application/createApplication';
 import { loadSampleFamily, type SampleFamilyIds } from './sampleFamily/loadSampleFamily';
 import { devClock, type DevClock } from './standIns/devClock';
 import type { FakeBilling } from './standIns/fakeBilling';
+import type { FakeNotifications } from './standIns/fakeNotifications';
 
 /** What the control panel can do. Browser tests call the same object as `devControls`. */
 export interface DevControls {
@@ -10,6 +11,8 @@ export interface DevControls {
   /** Only the browser uses this clock. */
   clock: DevClock;
   billing: FakeBilling;
+  /** Has its controls only in the browser. A phone delivers real notifications. */
+  notifications: FakeNotifications;
   loadSampleFamily(): Promise<SampleFamilyIds>;
 }
 
@@ -22,6 +25,7 @@ export function createDevControls(application: Application): DevControls {
     application,
     clock: devClock,
     billing: application.services.billing as FakeBilling,
+    notifications: application.services.notifications as FakeNotifications,
     loadSampleFamily: () => loadSampleFamily(application.journal),
   };
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createPhoneServices } from '@/services/createPhoneServices';
@@ -10,6 +11,7 @@ import { browserSecureStore } from './standIns/browserSecureStore';
 import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
 import { createFakeBilling } from './standIns/fakeBilling';
+import { createFakeNotifications } from './standIns/fakeNotifications';
 
 /** Replaces what has no browser implementation. */
 function createBrowserStandIns(): Partial<Services> {
@@ -21,6 +23,7 @@ function createBrowserStandIns(): Partial<Services> {
     sharing: browserSharing,
     printer: browserPrinter,
     clock: devClock,
+    notifications: createFakeNotifications({ keyValueStore: AsyncStorage, clock: devClock }),
     device: {
       ...expoDevice,
       openSettings: async () => alert('On a phone this opens the system settings.'),

@@ -1,5 +1,6 @@
 import { createPlaybackController, type PlaybackController } from '@/audio/playbackController';
 import { loadEntitlementStore, type EntitlementStore } from '@/billing/entitlementStore';
+import { createReminderScheduler, type ReminderScheduler } from '@/reminders/reminderScheduler';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Services } from '@/services/Services';
 import { openJournal, type Journal } from '@/storage/Journal';
@@ -10,6 +11,7 @@ export interface Application {
   services: Services;
   journal: Journal;
   entitlements: EntitlementStore;
+  reminders: ReminderScheduler;
   playback: PlaybackController;
   /** Starts background work. Call it after the first screen is shown. */
   start(): void;
@@ -29,14 +31,17 @@ export async function createApplication(services: Services): Promise<Application
   const entitlements = await loadEntitlementStore(services);
   const journal = await openJournal(services, entitlements.getState);
   const playback = createPlaybackController(journal, services);
+  const reminders = createReminderScheduler(services, journal);
   const stopFunctions: (() => void)[] = [];
   return {
     services,
     journal,
     entitlements,
+    reminders,
     playback,
     start() {
       stopFunctions.push(entitlements.start());
+      stopFunctions.push(reminders.start());
       stopFunctions.push(playback.start());
       stopFunctions.push(startPurging(services, journal));
     },

@@ -15,6 +15,7 @@ import type { Haptics } from './haptics/Haptics';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 import type { PhotoEncoder } from './photos/PhotoEncoder';
 import type { PhotoLibrary } from './photos/PhotoLibrary';
+import type { Notifications } from './notifications/Notifications';
 import type { Printer } from './printer/Printer';
 import type { Sharing } from './sharing/Sharing';
 
@@ -48,4 +49,5 @@ export interface Services extends StorageServices {
   device: Device;
   haptics: Haptics;
   billing: Billing;
+  notifications: Notifications;
 }

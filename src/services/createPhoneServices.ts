@@ -18,6 +18,7 @@ import { expoHaptics } from './haptics/expoHaptics';
 import { secureKeyValueStore } from './keyValue/secureKeyValueStore';
 import { expoPhotoEncoder } from './photos/expoPhotoEncoder';
 import { expoPhotoLibrary } from './photos/expoPhotoLibrary';
+import { expoNotifications } from './notifications/expoNotifications';
 import { expoPrinter } from './printer/expoPrinter';
 import type { Services } from './Services';
 import { phoneSharing } from './sharing/phoneSharing';
@@ -46,5 +47,6 @@ export function createPhoneServices(): Services {
     device: expoDevice,
     haptics: expoHaptics,
     billing: unavailableBilling,
+    notifications: expoNotifications,
   };
 }

@@ -17,6 +17,8 @@ const preferencesSchema = z.object({
   reminderEnabled: z.boolean().catch(false),
   reminderTime: z.iso.time({ precision: -1 }).catch('19:00'),
   lastMemoryNotifiedOn: calendarDateSchema.nullable().catch(null),
+  isReminderPermissionDenied: z.boolean().catch(false),
+  lastTappedReminderId: z.string().nullable().catch(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
+import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createTestPlayer, createTestRecorder } from './audioServices';
 import { testDateTimePickers } from './dateTimePickers';
 import { createTestDeviceServices } from './deviceServices';
@@ -17,6 +18,7 @@ export function createTestServices() {
     player: createTestPlayer(),
     recorder: createTestRecorder(storageServices.documents),
     dateTimePickers: testDateTimePickers,
+    notifications: createFakeNotifications(storageServices),
     secureStore: createMemoryKeyValueStore(),
     sharing: createTestSharing(storageServices),
     documentPicker: createTestDocumentPicker(storageServices),
