@@ -1,4 +1,5 @@
 import { createPlaybackController, type PlaybackController } from '@/audio/playbackController';
+import { recoverRecordings } from '@/audio/recoverRecordings';
 import { loadEntitlementStore, type EntitlementStore } from '@/billing/entitlementStore';
 import { createReminderScheduler, type ReminderScheduler } from '@/reminders/reminderScheduler';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
@@ -28,6 +29,7 @@ function startPurging(services: Services, journal: Journal): () => void {
 
 /** Waits only for local storage, never for the network or the store. */
 export async function createApplication(services: Services): Promise<Application> {
+  const launchedAt = services.clock.getTime();
   const entitlements = await loadEntitlementStore(services);
   const journal = await openJournal(services, entitlements.getState);
   const playback = createPlaybackController(journal, services);
@@ -43,6 +45,7 @@ export async function createApplication(services: Services): Promise<Application
       stopFunctions.push(entitlements.start());
       stopFunctions.push(reminders.start());
       stopFunctions.push(playback.start());
+      void recoverRecordings(journal, services.recorder, launchedAt);
       stopFunctions.push(startPurging(services, journal));
     },
     async stop() {

@@ -6,6 +6,8 @@ import type { Journal } from '@/storage/Journal';
 import { isAwaitingDownload } from '@/storage/mediaDownloads';
 import { getMediaUri } from '@/storage/mediaFiles';
 
+import { hasSameTrim } from './trimRange';
+
 const POLL_INTERVAL_MS = 40;
 /** Polls without sound after which the system, not a seek, is taken to have paused playback. */
 const MAX_SILENT_POLL_COUNT = 25;
@@ -69,8 +71,7 @@ function isSameItem(first: PlaybackItem | null, second: PlaybackItem): boolean {
   return (
     first?.id === second.id &&
     first.audio.mediaId === second.audio.mediaId &&
-    first.audio.trimStartMs === second.audio.trimStartMs &&
-    first.audio.trimEndMs === second.audio.trimEndMs
+    hasSameTrim(first.audio, second.audio)
   );
 }
 
