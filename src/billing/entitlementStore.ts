@@ -37,7 +37,9 @@ export interface EntitlementStore extends Omit<StoreApi<EntitlementState>, 'setS
 }
 
 /** Reads only the cache, so that launch never waits for the store. */
-export async function loadEntitlementStore(services: Services): Promise<EntitlementStore> {
+export async function loadEntitlementStore(
+  services: Pick<Services, 'appLifecycle' | 'billing' | 'clock' | 'keyValueStore'>,
+): Promise<EntitlementStore> {
   const { appLifecycle, billing, clock, keyValueStore } = services;
   let cache = await readStoredValue(keyValueStore, ENTITLEMENT_CACHE_KEY, entitlementCacheSchema);
   const { setState, ...store } = createStore(() => evaluateEntitlements(cache, clock.getTime()));

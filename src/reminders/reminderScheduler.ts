@@ -29,9 +29,12 @@ export interface ReminderScheduler {
   subscribeToTaps(listener: () => void): () => void;
 }
 
-export function createReminderScheduler(services: Services, journal: Journal): ReminderScheduler {
-  const { appLifecycle, clock, keyValueStore, notifications } = services;
-  const { preferences } = journal;
+export function createReminderScheduler(
+  services: Pick<Services, 'appLifecycle' | 'notifications'>,
+  journal: Journal,
+): ReminderScheduler {
+  const { appLifecycle, notifications } = services;
+  const { clock, keyValueStore, preferences } = journal;
   const mutex = new Mutex();
   // Null while the system's schedule is unknown: a force stop or a restored backup drops it.
   let appliedReminders: Set<string> | null = null;
