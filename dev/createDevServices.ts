@@ -26,6 +26,7 @@ function createBrowserStandIns(): Partial<Services> {
     notifications: createFakeNotifications({ keyValueStore: AsyncStorage, clock: devClock }),
     device: {
       ...expoDevice,
+      setAppearance: () => undefined,
       openSettings: async () => alert('On a phone this opens the system settings.'),
     },
   };

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Services } from '@/services/Services';
@@ -11,6 +12,7 @@ export function registerApp(
   createServices: () => Services,
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ): void {
+  void SplashScreen.preventAutoHideAsync();
   const services = createServices();
   const routes = require.context('../../app');
 

@@ -31,6 +31,7 @@ export function createTestDeviceServices() {
     clipboard: createTestClipboard(),
     haptics: { play: jest.fn() },
     device: {
+      setAppearance: jest.fn(),
       getAppVersion: () => '1.0.0',
       openSettings: jest.fn(async () => undefined),
       keepAwake: jest.fn(() => jest.fn()),

@@ -1,4 +1,6 @@
 export interface Device {
+  /** Sets the colour scheme of the system's own UI inside the app: pickers, keyboard, menus. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   getAppVersion(): string;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;

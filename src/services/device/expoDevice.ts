@@ -1,10 +1,13 @@
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { Device } from './Device';
 
 export const expoDevice: Device = {
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   openSettings: () => openSettings(),
   keepAwake(tag) {

@@ -1,0 +1,163 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+
+import { spacing, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ContentProps {
+  label: string;
+  description?: string;
+  value?: string;
+  icon?: IconName;
+  /** Replaces the icon, for an avatar. */
+  leading?: ReactNode;
+  /** `action` and `destructive` colour the label like a button's. */
+  tone?: 'default' | 'action' | 'destructive';
+}
+
+const LABEL_COLORS = {
+  default: 'textPrimary',
+  action: 'primaryColor',
+  destructive: 'errorColor',
+} as const;
+
+function RowContent(props: ContentProps): ReactNode {
+  const { label, description, value, icon, leading, tone = 'default' } = props;
+  return (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={tone === 'destructive' ? 'errorColor' : 'primaryColor'} />}
+      <View style={styles.texts}>
+        <View style={styles.labelLine}>
+          <AppText color={LABEL_COLORS[tone]} style={styles.text}>
+            {label}
+          </AppText>
+          {value ? (
+            <AppText color="textMuted" style={styles.text}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {description ? (
+          <AppText variant="secondary" color="textMuted">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+function getRowLabel({ label, value, description }: ContentProps): string {
+  return [label, value, description].filter(Boolean).join(', ');
+}
+
+interface ListRowProps extends ContentProps {
+  onPress?: () => void;
+  /** Defaults to true for a pressable row in the default tone. */
+  hasChevron?: boolean;
+  /** A control of its own. Use it on rows without `onPress`. */
+  trailing?: ReactNode;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { onPress, tone = 'default', trailing, isBusy = false, isDisabled = false } = props;
+  const { hasChevron = Boolean(onPress) && tone === 'default' } = props;
+  const { colors } = useTheme();
+  const content = (
+    <>
+      <RowContent {...props} />
+      {trailing}
+      {isBusy && <ActivityIndicator aria-hidden color={colors.textMuted} />}
+      {hasChevron && !isBusy && <Icon name="chevronRight" size={20} color="inactiveColor" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={getRowLabel(props)}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends ContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.row, styles.switchRow]}>
+      <RowContent {...content} />
+      <View>
+        <Switch
+          aria-label={content.label}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          hitSlop={spacing.medium}
+          thumbColor={colors.onFill}
+          trackColor={{ true: colors.switchColor, false: colors.inactiveColor }}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface CheckRowProps extends ContentProps {
+  isChecked: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function CheckRow(props: CheckRowProps): ReactNode {
+  const { isChecked, onPress, role = 'radio' } = props;
+  return (
+    <Touchable
+      role={role}
+      aria-label={getRowLabel(props)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowContent {...props} />
+      {isChecked && <Icon name={role === 'radio' ? 'check' : 'checkCircle'} color="primaryColor" />}
+      {!isChecked && role === 'checkbox' && <Icon name="circle" color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: 48,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+  },
+  switchRow: { paddingVertical: spacing.small },
+  disabled: { opacity: 0.45 },
+  texts: { flex: 1 },
+  // With large text the value wraps below the label.
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.medium,
+  },
+  text: { maxWidth: '100%' },
+});

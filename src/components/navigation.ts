@@ -1,0 +1,26 @@
+import { router, type NativeStackNavigationOptions } from 'expo-router';
+import { Platform } from 'react-native';
+
+import { TRANSITION_DURATION_MS } from '@/theme';
+
+/** For a route that renders a `BottomSheet`. */
+export const BOTTOM_SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: TRANSITION_DURATION_MS,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** Android's native sheet cannot refuse a swipe-down, so `FormSheet` draws its own there. */
+export const HAS_NATIVE_FORM_SHEET = Platform.OS === 'ios';
+
+/** For a route that renders a `FormSheet`. */
+export const FORM_SHEET_OPTIONS: NativeStackNavigationOptions = HAS_NATIVE_FORM_SHEET
+  ? { presentation: 'modal' }
+  : BOTTOM_SHEET_OPTIONS;
+
+/** Returns to the previous screen, or to the Children tab when there is none. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
