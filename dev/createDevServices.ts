@@ -12,6 +12,8 @@ import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { createFakeNotifications } from './standIns/fakeNotifications';
+import { BrowserDatePicker } from './standIns/pickers/BrowserDatePicker';
+import { BrowserTimePicker } from './standIns/pickers/BrowserTimePicker';
 
 /** Replaces what has no browser implementation. */
 function createBrowserStandIns(): Partial<Services> {
@@ -20,6 +22,7 @@ function createBrowserStandIns(): Partial<Services> {
     cache: createBrowserFileStore('cache'),
     secureStore: browserSecureStore,
     recorder: browserRecorder,
+    dateTimePickers: { DatePicker: BrowserDatePicker, TimePicker: BrowserTimePicker },
     sharing: browserSharing,
     printer: browserPrinter,
     clock: devClock,

@@ -51,6 +51,7 @@ export const iconSymbols = {
   person: ['person', 'person'],
   phone: ['iphone', 'smartphone'],
   photo: ['photo', 'image'],
+  photoMissing: ['photo.badge.exclamationmark', 'hide_image'],
   playAll: ['music.note.list', 'queue_music'],
   restore: ['arrow.uturn.backward', 'undo'],
   retry: ['arrow.clockwise', 'refresh'],

@@ -16,7 +16,9 @@ export function useWordContext(wordId: string): UseQueryResult<WordContext | nul
 }
 
 export function useVersionContext(versionId: string): UseQueryResult<VersionContext | null> {
-  return useJournalQuery(['version', versionId], (journal) => getVersionContext(journal, versionId));
+  return useJournalQuery(['version', versionId], (journal) =>
+    getVersionContext(journal, versionId),
+  );
 }
 
 export function useWordHistory(wordId: string): UseQueryResult<HistoryEntry[]> {

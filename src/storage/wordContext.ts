@@ -19,7 +19,10 @@ export interface VersionContext extends WordContext {
 }
 
 /** Returns null for a word that is missing or deleted. */
-export async function getWordContext(journal: Journal, wordId: string): Promise<WordContext | null> {
+export async function getWordContext(
+  journal: Journal,
+  wordId: string,
+): Promise<WordContext | null> {
   const word = await getWordDetails(journal, wordId);
   const profile = word && (await getProfile(journal, word.profileId));
   return word && profile && { word, profile };
@@ -31,7 +34,11 @@ export async function getVersionContext(
   versionId: string,
 ): Promise<VersionContext | null> {
   const row = await journal.database.read((session) =>
-    session.select({ wordId: versions.wordId }).from(versions).where(eq(versions.id, versionId)).get(),
+    session
+      .select({ wordId: versions.wordId })
+      .from(versions)
+      .where(eq(versions.id, versionId))
+      .get(),
   );
   const context = row && (await getWordContext(journal, row.wordId));
   const version = context?.word.versions.find(({ id }) => id === versionId);

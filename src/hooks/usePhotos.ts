@@ -1,0 +1,97 @@
+import {
+  useIsMutating,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
+import { getMediaUri, storeMediaFile } from '@/storage/mediaFiles';
+
+import { useJournalQuery } from './journalQueries';
+import { useApplication, useServices } from './useApplication';
+
+const STORE_PHOTO_KEY = ['storePhoto'];
+const PICKER_OWNER_KEY = 'photoPickerOwner';
+
+/** The data is null while the file is not on this device. */
+export function usePhotoUri(mediaId: string): UseQueryResult<string | null> {
+  return useJournalQuery(['photoUri', mediaId], (journal) =>
+    getMediaUri(journal, { mediaId, kind: 'photo' }),
+  );
+}
+
+/** Resolves to the source photo's URI, or to null when there is none. */
+export type PhotoSource = () => Promise<string | null>;
+
+/** Encodes the source's photo into the journal, and passes its media id to `onStored`. */
+export function useStorePhoto(
+  onStored: (mediaId: string) => void,
+): UseMutationResult<void, Error, PhotoSource> {
+  const { journal, services } = useApplication();
+  return useMutation({
+    mutationKey: STORE_PHOTO_KEY,
+    async mutationFn(getSourceUri) {
+      const sourceUri = await getSourceUri();
+      if (sourceUri === null) return;
+      const encodedUri = await services.photoEncoder.encodePhoto(sourceUri);
+      onStored(await storeMediaFile(journal, encodedUri, 'photo'));
+    },
+  });
+}
+
+/** A form must not be saved while this is true, or it would miss its photo. */
+export function useIsStoringPhoto(): boolean {
+  return useIsMutating({ mutationKey: STORE_PHOTO_KEY }) > 0;
+}
+
+interface LibrarySources {
+  pickPhoto: PhotoSource;
+  recoverPhoto: PhotoSource;
+}
+
+/** `owner` identifies the form, so that a photo that outlives it returns to no other form. */
+export function useLibrarySources(owner: string): LibrarySources {
+  const { photoLibrary, keyValueStore } = useServices();
+  return {
+    async pickPhoto() {
+      await keyValueStore.setItem(PICKER_OWNER_KEY, owner);
+      return photoLibrary.pickPhoto();
+    },
+    recoverPhoto: async () =>
+      (await keyValueStore.getItem(PICKER_OWNER_KEY)) === owner
+        ? photoLibrary.takePendingPhoto()
+        : null,
+  };
+}
+
+interface CameraAccess {
+  isDenied: boolean;
+  /** Resolves to whether the camera may be used. */
+  requestAccess(): Promise<boolean>;
+}
+
+export function useCameraAccess(): CameraAccess {
+  const { camera, appLifecycle } = useServices();
+  const { data: permission, refetch } = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => camera.getPermission(),
+  });
+  // After a first refusal Android still reports that it can ask.
+  const [wasRefused, setWasRefused] = useState(false);
+  useEffect(
+    () => subscribeToForeground(appLifecycle, () => void refetch()),
+    [appLifecycle, refetch],
+  );
+  return {
+    isDenied: permission === 'denied' || (wasRefused && permission !== 'granted'),
+    async requestAccess() {
+      const isGranted = await camera.requestPermission();
+      await refetch();
+      setWasRefused(!isGranted);
+      return isGranted;
+    },
+  };
+}
