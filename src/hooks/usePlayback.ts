@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { PlaybackController, PlaybackState } from '@/audio/playbackController';
@@ -34,4 +35,15 @@ export function useItemPositionMs(itemId: string | undefined): number {
 
 export function useIsSequencePlaying(sequenceId: string): boolean {
   return usePlaybackState((state) => state.sequenceId === sequenceId && state.isPlaying);
+}
+
+/** For a player in a sheet, which closes without a change of route. */
+export function useStopPlaybackOnUnmount(itemId: string): void {
+  const playback = usePlayback();
+  useEffect(
+    () => () => {
+      if (playback.store.getState().item?.id === itemId) playback.stop();
+    },
+    [playback, itemId],
+  );
 }

@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { PlaybackObserver } from '@/components/audio/PlaybackObserver';
 import { ToastHost } from '@/components/ToastHost';
 
-/** The gesture, keyboard and toast hosts around the root navigator. */
+/** The gesture, keyboard, playback and toast hosts around the root navigator. */
 export function RootFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         {children}
+        <PlaybackObserver />
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
