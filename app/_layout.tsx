@@ -1,22 +1,25 @@
 import { Stack } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { FORM_SHEET_OPTIONS } from '@/components/navigation';
 import { SheetHost } from '@/components/sheets/SheetHost';
+import { useLaunchRoute } from '@/hooks/useLaunchRoute';
 import { RootFrame } from '@/screens/root/RootFrame';
 
 // Puts the tabs beneath a deep-linked screen.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootRoute(): ReactNode {
-  useEffect(() => SplashScreen.hide(), []);
+  const isLaunching = useLaunchRoute();
   return (
     <RootFrame>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isLaunching ? 'none' : 'default' }}
         screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="profiles/new" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="profiles/[profileId]/edit" options={FORM_SHEET_OPTIONS} />
       </Stack>
     </RootFrame>
   );

@@ -6,6 +6,7 @@ import { radii, useProfilePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { MediaImage } from './photos/MediaImage';
 
 interface Props {
   profile: Pick<Profile, 'name' | 'color' | 'avatarMediaId'>;
@@ -18,6 +19,14 @@ const FIRST_GRAPHEME = /^.(?:\p{M}|[\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}]|\u20
 export function Avatar({ profile, size = 60 }: Props): ReactNode {
   const palette = useProfilePalette(profile.color);
   const initial = FIRST_GRAPHEME.exec(profile.name.trim())?.[0].toUpperCase();
+  if (profile.avatarMediaId) {
+    return (
+      <MediaImage
+        mediaId={profile.avatarMediaId}
+        style={[styles.circle, { width: size, height: size }]}
+      />
+    );
+  }
   return (
     <View
       aria-hidden

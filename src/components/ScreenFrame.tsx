@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
-import { goBack } from './navigation';
+import { useCloseRoute } from './navigation';
 import { RoundButton } from './RoundButton';
 
 const TITLE_SCROLL_OFFSET = 36;
@@ -41,6 +41,7 @@ export function ScreenFrame(props: Props): ReactNode {
   const { title, subtitle, background = 'grouped', actions, footer, renderContent } = props;
   const { colors } = useTheme();
   const styles = useStyles();
+  const closeRoute = useCloseRoute();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const [isScrolled, setIsScrolled] = useState(false);
@@ -73,7 +74,9 @@ export function ScreenFrame(props: Props): ReactNode {
       <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
         <View style={styles.headerRow}>
           <View style={styles.headerSide}>
-            {!isTab && <RoundButton icon="back" label="Back" variant="neutral" onPress={goBack} />}
+            {!isTab && (
+              <RoundButton icon="back" label="Back" variant="neutral" onPress={closeRoute} />
+            )}
           </View>
           {isScrolled && (
             <AppText

@@ -1,4 +1,4 @@
-import { router, type NativeStackNavigationOptions } from 'expo-router';
+import { router, useNavigation, type NativeStackNavigationOptions } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '@/theme';
@@ -23,4 +23,15 @@ export const FORM_SHEET_OPTIONS: NativeStackNavigationOptions = HAS_NATIVE_FORM_
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Returns a `goBack` that does nothing once the route has closed, so a double tap closes one. */
+export function useCloseRoute(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    // Unlike the router's queue, this updates the focus before a second call can read it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else goBack();
+  };
 }

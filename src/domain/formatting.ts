@@ -1,10 +1,13 @@
 import dayjs from 'dayjs';
 
-import type { Age } from './age';
+import { calculateAge, type Age } from './age';
 import { addDays, parseCalendarDate, toCalendarDate } from './calendarDate';
 import type { CalendarDate, Timestamp } from './types';
+import type { ProfileSummary } from './views';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
+
+const RIGHT_TO_LEFT_LETTER = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
 
 const countFormat = new Intl.NumberFormat();
 
@@ -57,9 +60,14 @@ export function formatByteCount(byteCount: number): string {
   return `${countFormat.format(roundedValue)} ${BYTE_UNITS[unitIndex]}`;
 }
 
+/** Keeps right-to-left text from reordering the English line that it is placed in. */
+export function isolateText(text: string): string {
+  return RIGHT_TO_LEFT_LETTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? isolateText(part) : [])).join(' · ');
 }
 
 export interface DateFormatter {
@@ -114,4 +122,13 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     formatTimestamp: (timestamp) =>
       `${formatRelativeDate(toCalendarDate(timestamp))}, ${formatTimeOfDay(dayjs(timestamp).format('HH:mm'))}`,
   };
+}
+
+/** `2 years 4 months · 148 words`. */
+export function formatProfileDetails(profile: ProfileSummary, today: CalendarDate): string {
+  const age = calculateAge(profile.birthDate, today);
+  return joinDetails(
+    age && formatLongAge(age),
+    profile.wordCount === 0 ? 'No words yet' : formatCount(profile.wordCount, 'word'),
+  );
 }

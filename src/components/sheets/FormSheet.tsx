@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createStyles, spacing } from '@/theme';
 
-import { goBack, HAS_NATIVE_FORM_SHEET } from '../navigation';
+import { HAS_NATIVE_FORM_SHEET, useCloseRoute } from '../navigation';
 import { Notice } from '../Notice';
 import { RoundButton } from '../RoundButton';
 import { ScrollContent } from '../ScrollContent';
@@ -42,6 +42,7 @@ export function FormSheet({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const closeRoute = useCloseRoute();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.large;
 
   const confirmButton = onConfirm && (
@@ -57,7 +58,7 @@ export function FormSheet({
   const header = (
     <SheetHeader
       title={isTitleHidden ? undefined : title}
-      onClose={goBack}
+      onClose={closeRoute}
       action={confirmButton}
     />
   );
@@ -92,7 +93,7 @@ export function FormSheet({
       label={title}
       isFullHeight
       isContentScrollable
-      onRequestClose={goBack}
+      onRequestClose={closeRoute}
       header={header}
     >
       {content}

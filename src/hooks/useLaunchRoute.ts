@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useNavigationContainerRef } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import type { Journal } from '@/storage/Journal';
+import { getProfile } from '@/storage/profileQueries';
+
+import { JOURNAL_QUERY_KEY } from './journalQueries';
+import { useApplication } from './useApplication';
+
+type Navigation = ReturnType<typeof useNavigationContainerRef>;
+
+async function openLastProfile(journal: Journal, navigation: Navigation): Promise<void> {
+  const { lastProfileId } = journal.preferences.getState();
+  if (!lastProfileId || !(await getProfile(journal, lastProfileId))) return;
+  // On any other route, a link or a notification has opened the app.
+  const route = navigation.getCurrentRoute() as { name: string } | undefined;
+  if (route?.name !== 'index') return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = navigation.addListener('state', () => {
+      unsubscribe();
+      resolve();
+    });
+    router.push(`/profiles/${lastProfileId}`);
+  });
+}
+
+/**
+ * Opens the last-used child's word list, and hides the splash screen once the first screen has
+ * its data. Returns true until then.
+ */
+export function useLaunchRoute(): boolean {
+  const { journal } = useApplication();
+  const navigation = useNavigationContainerRef();
+  const queryClient = useQueryClient();
+  const [isLaunching, setIsLaunching] = useState(true);
+
+  useEffect(() => {
+    // Without `cancelRefetch`, this waits for the reads in progress and starts none.
+    const waitForReads = (): Promise<void> =>
+      queryClient.refetchQueries(
+        { queryKey: [JOURNAL_QUERY_KEY], fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      );
+    openLastProfile(journal, navigation)
+      .then(waitForReads)
+      .catch((error: unknown) => console.warn('Opening lastProfileId failed', error))
+      .finally(() => setIsLaunching(false));
+  }, [journal, navigation, queryClient]);
+
+  useEffect(() => {
+    if (!isLaunching) SplashScreen.hide();
+  }, [isLaunching]);
+
+  return isLaunching;
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { QueryState } from '@/components/QueryState';
+import { RoundButton } from '@/components/RoundButton';
+import { Screen } from '@/components/Screen';
+import { showErrorToast } from '@/components/toast';
+import { useAddRoutes } from '@/hooks/useAddRoutes';
+import { useProfiles } from '@/hooks/useProfiles';
+
+import { FirstLaunch } from './FirstLaunch';
+import { ProfileListCard } from './ProfileListCard';
+
+export function ProfileListScreen(): ReactNode {
+  const profilesQuery = useProfiles();
+  const { openNewProfile } = useAddRoutes();
+  const addProfile = (): void => void openNewProfile().catch(showErrorToast);
+
+  if (profilesQuery.data?.length === 0) return <FirstLaunch onCreate={addProfile} />;
+  return (
+    <QueryState query={profilesQuery} renderFrame={(state) => <Screen>{state}</Screen>}>
+      {(profiles) => (
+        <Screen
+          title="Children"
+          actions={<RoundButton icon="add" label="Add profile" onPress={addProfile} />}
+        >
+          {profiles.map((profile) => (
+            <ProfileListCard key={profile.id} profile={profile} />
+          ))}
+        </Screen>
+      )}
+    </QueryState>
+  );
+}

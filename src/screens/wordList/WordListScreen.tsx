@@ -1,0 +1,96 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { ListScreen } from '@/components/ListScreen';
+import { QueryState } from '@/components/QueryState';
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { formatProfileDetails } from '@/domain/formatting';
+import type { WordSummary } from '@/domain/views';
+import { usePlayback } from '@/hooks/usePlayback';
+import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
+import { useProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import { useWordList } from '@/hooks/useWordList';
+
+import { DraftsBanner } from './DraftsBanner';
+import { PlayAllScroller } from './PlayAllScroller';
+import { WordListEmptyState } from './WordListEmptyState';
+import { MoreButton, SortButton } from './WordListMenus';
+import { WordListToolbar } from './WordListToolbar';
+import { WordRow } from './WordRow';
+
+/** Makes the next launch open this profile, once it is known to exist. */
+function useSaveLastProfile(profileId: string | undefined): void {
+  const isSaved = usePreference('lastProfileId') === profileId;
+  const { mutate: updatePreferences } = useUpdatePreferences();
+  useFocusEffect(
+    useCallback(() => {
+      if (profileId && !isSaved) updatePreferences({ lastProfileId: profileId });
+    }, [profileId, isSaved, updatePreferences]),
+  );
+}
+
+export function WordListScreen({ profileId }: { profileId: string }): ReactNode {
+  const today = useToday();
+  const playback = usePlayback();
+  const sort = usePreference('wordSort');
+  const [search, setSearch] = useState('');
+  const filter = { profileId, sort, search };
+  const profileQuery = useProfile(profileId);
+  const wordList = useWordList(filter);
+  const listRef = useRef<FlashListRef<WordSummary>>(null);
+  useSaveLastProfile(profileQuery.data?.id);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sort]);
+  // The playing row may not be among the new results.
+  useEffect(() => playback.stop(), [playback, sort, search]);
+
+  return (
+    <QueryState
+      query={profileQuery}
+      notFoundTitle="This journal isn’t here any more"
+      renderFrame={(state) => <Screen background="plain">{state}</Screen>}
+    >
+      {(profile) => (
+        <ListScreen
+          background="plain"
+          title={profile.name}
+          subtitle={formatProfileDetails(profile, today)}
+          actions={
+            <>
+              {profile.wordCount > 0 && <SortButton />}
+              <MoreButton profile={profile} />
+            </>
+          }
+          header={
+            <>
+              {(profile.wordCount > 0 || search !== '') && (
+                <SearchField label="Search words" value={search} onChangeText={setSearch} />
+              )}
+              {profile.isReadOnly && <ReadOnlyNotice />}
+              {search === '' && <DraftsBanner profile={profile} />}
+              <PlayAllScroller wordList={wordList} listRef={listRef} />
+            </>
+          }
+          listRef={listRef}
+          list={{
+            data: wordList.data,
+            keyExtractor: (word) => word.id,
+            renderItem: ({ item }) => <WordRow word={item} color={profile.color} />,
+            onEndReached: wordList.loadNextPage,
+            onEndReachedThreshold: 2,
+            ListEmptyComponent: (
+              <QueryState query={wordList}>
+                {() => <WordListEmptyState profile={profile} />}
+              </QueryState>
+            ),
+          }}
+          footer={<WordListToolbar profile={profile} filter={filter} />}
+        />
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { describeError } from '@/components/describeError';
+import { RoundButton } from '@/components/RoundButton';
+import { showErrorToast, showToast } from '@/components/toast';
+import { Touchable } from '@/components/Touchable';
+import type { ProfileSummary } from '@/domain/views';
+import { useAddRoutes } from '@/hooks/useAddRoutes';
+import { usePlayAll, type WordFilter } from '@/hooks/useWordList';
+import { createStyles, FLOATING_SHADOW, radii, sizes, spacing, useTheme } from '@/theme';
+
+const FADE_HEIGHT = 28;
+
+function PlayAllButton({
+  filter,
+  isDisabled,
+}: {
+  filter: WordFilter;
+  isDisabled: boolean;
+}): ReactNode {
+  const { isPlaying, play, stop } = usePlayAll(filter);
+
+  async function playRecordings(): Promise<void> {
+    try {
+      if (!(await play())) showToast('None of these words has a recording yet.', { tone: 'info' });
+    } catch (error) {
+      const fallback = 'The recordings couldn’t be played. Please try again.';
+      showToast(describeError(error, fallback), { tone: 'error' });
+    }
+  }
+
+  return (
+    <RoundButton
+      icon={isPlaying ? 'stop' : 'playAll'}
+      label={isPlaying ? 'Stop playing' : 'Play all'}
+      size={sizes.button}
+      isDisabled={isDisabled}
+      onPress={isPlaying ? stop : playRecordings}
+    />
+  );
+}
+
+/** Fades out the rows that scroll beneath the toolbar. */
+function ListFade(): ReactNode {
+  const { screenBackground } = useTheme().colors;
+  return (
+    <View aria-hidden style={useStyles().fade}>
+      <Svg width="100%" height={FADE_HEIGHT}>
+        <Defs>
+          <LinearGradient id="listFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={screenBackground} stopOpacity={0} />
+            <Stop offset="1" stopColor={screenBackground} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#listFade)" />
+      </Svg>
+    </View>
+  );
+}
+
+interface Props {
+  profile: ProfileSummary;
+  filter: WordFilter;
+}
+
+export function WordListToolbar({ profile, filter }: Props): ReactNode {
+  const styles = useStyles();
+  const { openNewWord } = useAddRoutes();
+  return (
+    <View style={styles.toolbar}>
+      <ListFade />
+      <PlayAllButton filter={filter} isDisabled={profile.wordCount === 0} />
+      {!profile.isReadOnly && (
+        <>
+          {/* No limit check: the recording is kept as a draft whatever the word count. */}
+          <Touchable
+            aria-label="Record"
+            onPress={() => router.navigate(`/profiles/${profile.id}/record`)}
+            style={styles.recordButton}
+          >
+            <View style={styles.recordRing} />
+          </Touchable>
+          <RoundButton
+            icon="add"
+            label="Add word"
+            variant="filled"
+            size={sizes.button}
+            onPress={() => void openNewWord(profile.id).catch(showErrorToast)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.extraLarge + spacing.tiny,
+  },
+  // The offsets undo the padding of the screen's footer.
+  fade: {
+    position: 'absolute',
+    top: -FADE_HEIGHT - spacing.small,
+    left: -spacing.large,
+    right: -spacing.large,
+    pointerEvents: 'none',
+  },
+  recordButton: {
+    width: sizes.recordButton,
+    height: sizes.recordButton,
+    padding: spacing.small,
+    borderRadius: radii.round,
+    backgroundColor: colors.recordingColor,
+    boxShadow: FLOATING_SHADOW,
+  },
+  recordRing: { flex: 1, borderRadius: radii.round, borderWidth: 3, borderColor: colors.onFill },
+}));
