@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FORM_SHEET_OPTIONS } from '@/components/navigation';
+import { BOTTOM_SHEET_OPTIONS, FORM_SHEET_OPTIONS } from '@/components/navigation';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { useLaunchRoute } from '@/hooks/useLaunchRoute';
 import { RootFrame } from '@/screens/root/RootFrame';
@@ -20,6 +20,8 @@ export default function RootRoute(): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="profiles/new" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/edit" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="profiles/[profileId]/record" options={BOTTOM_SHEET_OPTIONS} />
+        <Stack.Screen name="profiles/[profileId]/choose-word" options={FORM_SHEET_OPTIONS} />
       </Stack>
     </RootFrame>
   );

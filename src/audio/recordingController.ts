@@ -13,8 +13,8 @@ import { storeMediaFile } from '@/storage/mediaFiles';
 import type { PlaybackController } from './playbackController';
 
 const LEVEL_INTERVAL_MS = 50;
-/** Anything shorter is a double tap, and Android cannot finish its file. */
-const MIN_DURATION_MS = 250;
+/** Anything shorter holds no word, and Android cannot finish its file. */
+export const MIN_TAKE_DURATION_MS = 250;
 /** The level of a quiet room, drawn as silence. */
 const NOISE_FLOOR_DECIBELS = -55;
 
@@ -178,7 +178,7 @@ export function createRecordingController(
   async function finishTake(session: RecorderSession): Promise<void> {
     store.setState({ phase: 'saving' });
     const { durationMs, levels } = store.getState();
-    const isTooShort = durationMs < MIN_DURATION_MS;
+    const isTooShort = durationMs < MIN_TAKE_DURATION_MS;
     let uri: string;
     try {
       uri = await session.stop();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { RecordingController } from '@/audio/recordingController';
+import { MIN_TAKE_DURATION_MS, type RecordingController } from '@/audio/recordingController';
 import { formatPrecisePosition } from '@/domain/formatting';
 import { MAX_RECORDING_DURATION_MS } from '@/domain/limits';
 import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
@@ -57,13 +57,17 @@ export function LiveRecorder({ controller }: Props): ReactNode {
   const styles = useStyles();
   const phase = useStore(controller.store, (state) => state.phase);
   const isIdle = phase === 'idle';
+  // An earlier press is the second half of a double tap on the red button beneath.
+  const canStop = useStore(
+    controller.store,
+    (state) => state.phase === 'recording' && state.durationMs >= MIN_TAKE_DURATION_MS,
+  );
   return (
     <>
       <LiveMeter controller={controller} />
       <Touchable
         aria-label={isIdle ? 'Start recording' : 'Stop recording'}
-        // While starting, a press is the second half of a double tap on the red button.
-        disabled={phase === 'starting' || phase === 'saving'}
+        disabled={!isIdle && !canStop}
         onPress={() => (isIdle ? controller.start() : void controller.stop('stopped'))}
         style={styles.ring}
       >

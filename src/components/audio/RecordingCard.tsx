@@ -14,13 +14,13 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { describeError } from '../describeError';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { useActionSheet } from '../sheets/useActionSheet';
 import { showErrorToast, showToast } from '../toast';
 import { Touchable } from '../Touchable';
 import { CompactPlayer } from './CompactPlayer';
 import { describeAttachmentRefusal } from './describeAttachmentRefusal';
-import { IconButton } from './IconButton';
 import { useRecorderSheet } from './useRecorderSheet';
 import { useTrimSheet } from './useTrimSheet';
 

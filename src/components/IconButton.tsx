@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;

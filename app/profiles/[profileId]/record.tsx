@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { RecorderScreen } from '@/screens/recorder/RecorderScreen';
+
+export default function RecordRoute(): ReactNode {
+  const { profileId } = useLocalSearchParams<{ profileId: string }>();
+  return <RecorderScreen profileId={profileId} />;
+}

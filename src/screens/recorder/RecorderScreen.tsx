@@ -1,0 +1,101 @@
+import { router, type Href } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RecorderPanel } from '@/components/audio/RecorderPanel';
+import { Button } from '@/components/Button';
+import { goBack } from '@/components/navigation';
+import { QueryState } from '@/components/QueryState';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+import { showToast } from '@/components/toast';
+import type { Draft } from '@/domain/types';
+import type { ProfileSummary } from '@/domain/views';
+import { useProfile } from '@/hooks/useProfiles';
+import { useRecordingControllerFactory } from '@/hooks/useRecording';
+import { spacing } from '@/theme';
+
+import { getChooseWordRoute, getNewWordRoute } from '../drafts/draftRoutes';
+import { useDiscardConfirmation } from '../drafts/useDiscardConfirmation';
+
+function ProfileRecorder({ profile }: { profile: ProfileSummary }): ReactNode {
+  const createController = useRecordingControllerFactory();
+  const [controller] = useState(() => createController({ profileId: profile.id }));
+  const confirmDiscard = useDiscardConfirmation();
+  const isTakeHandledRef = useRef(false);
+
+  // Closing, a swipe-down and Android's back button all unmount the sheet.
+  useEffect(
+    () => () =>
+      void controller.stop('interrupted').then(() => {
+        const { draft, failure } = controller.store.getState();
+        if (!draft || failure === 'saveFailed' || isTakeHandledRef.current) return;
+        showToast('Recording kept. Name it whenever you like.');
+      }),
+    [controller],
+  );
+
+  function continueTo(route: Href): void {
+    if (isTakeHandledRef.current) return;
+    isTakeHandledRef.current = true;
+    router.replace(route);
+  }
+
+  async function discardTake(draft: Draft): Promise<void> {
+    if (!(await confirmDiscard(draft))) return;
+    isTakeHandledRef.current = true;
+    goBack();
+  }
+
+  const renderTakeActions = (draft: Draft): ReactNode => (
+    <View style={styles.actions}>
+      <Button
+        label="Discard"
+        icon="trash"
+        variant="plainDestructive"
+        size="small"
+        onPress={() => void discardTake(draft)}
+      />
+      {profile.wordCount > 0 && (
+        <Button
+          label="Add to a word"
+          icon="versions"
+          variant="plain"
+          size="small"
+          onPress={() => continueTo(getChooseWordRoute(draft))}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <RecorderPanel
+      controller={controller}
+      color={profile.color}
+      onKeep={(draft) => continueTo(getNewWordRoute(draft))}
+      onContinueWithoutAudio={() => continueTo(`/profiles/${profile.id}/words/new`)}
+      renderTakeActions={renderTakeActions}
+    />
+  );
+}
+
+/** Starts recording as it opens. The word limit applies only later, when a word is saved. */
+export function RecorderScreen({ profileId }: { profileId: string }): ReactNode {
+  const profileQuery = useProfile(profileId);
+  const name = profileQuery.data?.name;
+  return (
+    <BottomSheet title={name ? `Listening to ${name}` : 'Record'} onClose={goBack}>
+      <QueryState query={profileQuery}>
+        {(profile) => <ProfileRecorder profile={profile} />}
+      </QueryState>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.extraLarge,
+  },
+});
