@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { BOTTOM_SHEET_OPTIONS, FORM_SHEET_OPTIONS } from '@/components/navigation';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { useLaunchRoute } from '@/hooks/useLaunchRoute';
+import { useOpenMemoriesOnTap } from '@/screens/memories/useOpenMemoriesOnTap';
 import { RootFrame } from '@/screens/root/RootFrame';
 
 // Puts the tabs beneath a deep-linked screen.
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootRoute(): ReactNode {
   const isLaunching = useLaunchRoute();
+  useOpenMemoriesOnTap();
   return (
     <RootFrame>
       <Stack
@@ -22,6 +24,8 @@ export default function RootRoute(): ReactNode {
         <Stack.Screen name="profiles/[profileId]/edit" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/record" options={BOTTOM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/choose-word" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="paywall" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="settings/name" options={FORM_SHEET_OPTIONS} />
       </Stack>
     </RootFrame>
   );

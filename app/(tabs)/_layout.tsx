@@ -17,6 +17,8 @@ export default function TabsRoute(): ReactNode {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={createTabOptions('Children', 'child')} />
+      <Tabs.Screen name="memories" options={createTabOptions('Memories', 'memories')} />
+      <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
     </Tabs>
   );
 }

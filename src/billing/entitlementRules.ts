@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS } from '@/domain/calendarDate';
 import type { Entitlements, Timestamp } from '@/domain/types';
 
-export const CACHE_LIFETIME_DAYS = 7;
+const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 export const PAID_FEATURES = ['unlimitedWords', 'extraProfiles', 'sync'] as const;
 export type PaidFeature = (typeof PAID_FEATURES)[number];
@@ -61,7 +61,7 @@ export function evaluateEntitlements(
   if (!cache) return FREE_TIER;
   // The absolute value keeps a clock that was set back from extending the cache indefinitely.
   const ageMs = Math.abs(now - cache.lastVerifiedAt);
-  const isValid = !cache.hasVerificationFailed || ageMs <= CACHE_LIFETIME_DAYS * DAY_MS;
+  const isValid = !cache.hasVerificationFailed || ageMs <= CACHE_LIFETIME_MS;
   const subscriptionStatus = getSubscriptionStatus(cache, isValid);
   return {
     ...cache,
@@ -70,6 +70,14 @@ export function evaluateEntitlements(
     syncActive: subscriptionStatus === 'active',
     subscriptionStatus,
   };
+}
+
+export function getCacheExpiresAt(lastVerifiedAt: Timestamp): Timestamp {
+  return lastVerifiedAt + CACHE_LIFETIME_MS;
+}
+
+export function hasAnyFeature(state: EntitlementState): boolean {
+  return PAID_FEATURES.some((feature) => hasFeature(state, feature));
 }
 
 export function hasFeature(state: EntitlementState, feature: PaidFeature): boolean {

@@ -8,8 +8,7 @@ import { readStoredValue } from '@/storage/preferences';
 import {
   entitlementCacheSchema,
   evaluateEntitlements,
-  hasFeature,
-  PAID_FEATURES,
+  hasAnyFeature,
   type EntitlementCache,
   type EntitlementState,
 } from './entitlementRules';
@@ -79,8 +78,7 @@ export async function loadEntitlementStore(
 
   async function restorePurchases(): Promise<RestoreOutcome> {
     await saveStoreAnswer(await billing.restore());
-    const hasPurchase = PAID_FEATURES.some((feature) => hasFeature(store.getState(), feature));
-    return hasPurchase ? 'restored' : 'nothingToRestore';
+    return hasAnyFeature(store.getState()) ? 'restored' : 'nothingToRestore';
   }
 
   return {

@@ -1,0 +1,1 @@
+export { AuthorNameScreen as default } from '@/screens/settings/AuthorNameScreen';

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { formatByteCount } from '@/domain/formatting';
+import { useServices } from '@/hooks/useApplication';
+import { useDeletedItems } from '@/hooks/useDeletedItems';
+import { usePreference } from '@/hooks/usePreferences';
+import { useUsedByteCount } from '@/hooks/useUsedByteCount';
+
+import { APPEARANCE_LABELS } from './AppearanceScreen';
+import { ReminderGroup } from './ReminderGroup';
+
+export function SettingsScreen(): ReactNode {
+  const { device } = useServices();
+  const authorName = usePreference('authorName');
+  const appearance = usePreference('appearance');
+  const usedByteCount = useUsedByteCount();
+  const deletedItemCount = useDeletedItems().data?.length;
+
+  return (
+    <Screen title="Settings">
+      <ListGroup hasIcons>
+        <ListRow
+          icon="person"
+          label="Your name"
+          value={authorName || 'Not set'}
+          onPress={() => router.push('/settings/name')}
+        />
+        <ListRow
+          icon="appearance"
+          label="Appearance"
+          value={APPEARANCE_LABELS[appearance]}
+          onPress={() => router.push('/settings/appearance')}
+        />
+      </ListGroup>
+      <ReminderGroup />
+      <ListGroup title="Family" hasIcons>
+        <ListRow icon="gift" label="Purchases" onPress={() => router.push('/settings/purchases')} />
+      </ListGroup>
+      <ListGroup title="Your journal" hasIcons>
+        <ListRow
+          icon="trash"
+          label="Recently deleted"
+          value={deletedItemCount ? deletedItemCount.toLocaleString() : undefined}
+          onPress={() => router.push('/settings/recently-deleted')}
+        />
+        <ListRow icon="lock" label="Privacy" onPress={() => router.push('/settings/privacy')} />
+        <ListRow
+          icon="storage"
+          label="Storage used"
+          value={usedByteCount === undefined ? undefined : formatByteCount(usedByteCount)}
+        />
+      </ListGroup>
+      <AppText variant="caption" color="textMuted" isCentered>
+        Lellow {device.getAppVersion()}
+      </AppText>
+    </Screen>
+  );
+}
