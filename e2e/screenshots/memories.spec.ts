@@ -1,12 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { breakJournalReads, runSql } from '../support/journalScripts';
+import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 
 async function openSampleMemories(page: Page) {
   await openApp(page, '/memories');
-  await page.evaluate(() => devControls.loadSampleFamily());
+  await loadSampleFamily(page);
   await expect(page.getByRole('heading', { name: 'Two years ago' })).toBeVisible();
 }
 

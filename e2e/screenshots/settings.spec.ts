@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { runSql } from '../support/journalScripts';
+import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -80,7 +80,7 @@ test('recently deleted', async ({ page }) => {
   await expect(page.getByText('Nothing here')).toBeVisible();
   await captureScreen(page, 'recently-deleted-empty');
 
-  await page.evaluate(() => devControls.loadSampleFamily());
+  await loadSampleFamily(page);
   for (const [table, condition, daysAgo] of [
     ['words', `correct_word = 'butterfly'`, 0],
     ['versions', `child_form = 'getty'`, 12],

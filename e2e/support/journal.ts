@@ -18,3 +18,11 @@ export function failDatabaseWrites(page: Page) {
       Promise.reject(new Error('database or disk is full'));
   });
 }
+
+/** Makes every later read of the journal fail or never finish. */
+export function breakJournalReads(page: Page, behavior: 'reject' | 'neverSettle') {
+  return page.evaluate((readBehavior) => {
+    devControls.application.journal.database.read = () =>
+      new Promise((_, reject) => readBehavior === 'reject' && reject(new Error('Read failure')));
+  }, behavior);
+}

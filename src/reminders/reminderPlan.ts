@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
+import { isolateText } from '@/domain/formatting';
 import { calendarDateSchema } from '@/domain/inputSchemas';
 import { formatYearsAgo, type Anniversary } from '@/domain/memoryViews';
 import type { CalendarDate, Timestamp } from '@/domain/types';
@@ -24,11 +25,14 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 /** `reminderTime` is `HH:mm` on the local clock, whatever the date's daylight-saving offset. */
 export function buildReminder({ date, memory }: Anniversary, reminderTime: string): Reminder {
+  const name = isolateText(memory.profile.name);
+  const childForm = isolateText(memory.version.childForm);
+  const correctWord = isolateText(memory.correctWord);
   return {
     id: `memory-${date}`,
     date,
     title: `${formatYearsAgo(memory.yearsAgo)} today`,
-    body: `${memory.profile.name} said “${memory.version.childForm}” for “${memory.correctWord}”.`,
+    body: `${name} said “${childForm}” for “${correctWord}”.`,
     deliverAt: dayjs(`${date}T${reminderTime}`).valueOf(),
   };
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { ReminderPermissionNotice } from '@/components/ReminderPermissionNotice';
 import { showErrorToast } from '@/components/toast';
-import { formatCount } from '@/domain/formatting';
+import { formatCount, isolateText } from '@/domain/formatting';
 import type { Anniversary } from '@/domain/memoryViews';
 import { useNextAnniversary } from '@/hooks/useMemories';
 import { usePreference } from '@/hooks/usePreferences';
@@ -26,7 +26,7 @@ function NextMemory({ anniversary: { date, memory } }: { anniversary: Anniversar
       <EmptyState
         icon="memories"
         title="A memory is on its way"
-        message={`It arrives around ${formatFullDate(date)}, ${elapsedTime} after ${profile.name} said “${version.childForm}”.${isReminderEnabled ? ' We’ll remind you.' : ''}`}
+        message={`It arrives around ${formatFullDate(date)}, ${elapsedTime} after ${isolateText(profile.name)} said “${isolateText(version.childForm)}”.${isReminderEnabled ? ' We’ll remind you.' : ''}`}
       >
         {!isReminderEnabled && !isPermissionDenied && (
           <Button

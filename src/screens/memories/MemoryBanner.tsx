@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { isolateText } from '@/domain/formatting';
 import { formatYearsAgo } from '@/domain/memoryViews';
 import { useLeadingMemory } from '@/hooks/useMemories';
 import { createStyles, radii, spacing } from '@/theme';
@@ -27,7 +28,7 @@ export function MemoryBanner({ profileId }: { profileId: string }): ReactNode {
           {yearsAgo}
         </AppText>
         <AppText variant="childSmall" numberOfLines={2}>
-          {memory.version.childForm}
+          {isolateText(memory.version.childForm)}
           <AppText variant="secondary"> meant {memory.correctWord}</AppText>
         </AppText>
       </View>

@@ -36,7 +36,7 @@ export function MemoryCard({ memory }: { memory: Memory }): ReactNode {
       <View style={styles.row}>
         <Touchable
           aria-label={`${version.childForm}, ${correctWord}`}
-          onPress={() => router.push(`/words/${wordId}`)}
+          onPress={() => router.navigate(`/words/${wordId}`)}
           style={styles.word}
         >
           <AppText variant="childMedium">{version.childForm}</AppText>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
@@ -6,7 +6,7 @@ import { classifyStoreError } from '@/billing/storeRequests';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { FEATURE_DESCRIPTIONS } from '@/components/purchases/featureDescriptions';
 import { STORE_FAILURE_NOTICES, TransactionNotice } from '@/components/purchases/TransactionNotice';
@@ -52,9 +52,10 @@ function useCloseOnUnlock(feature: PaidFeature | undefined): void {
   const entitlements = useEntitlements();
   const isOwned = feature !== undefined && hasFeature(entitlements, feature);
   const [wasOwnedAtOpen] = useState(isOwned);
+  const closeRoute = useEffectEvent(useCloseRoute());
   useEffect(() => {
     if (!isOwned || wasOwnedAtOpen) return;
-    goBack();
+    closeRoute();
     showToast(`${FEATURE_DESCRIPTIONS[feature].name} unlocked`);
   }, [feature, isOwned, wasOwnedAtOpen]);
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { describeError } from '@/components/describeError';
 import { ListGroup } from '@/components/ListGroup';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { TextField } from '@/components/TextField';
@@ -21,13 +21,14 @@ export function AuthorNameScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { authorName },
   });
+  const closeRoute = useCloseRoute();
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   const saveName = handleSubmit((values) =>
     updatePreferences.mutate(values, {
       onSuccess() {
         disableGuard();
-        goBack();
+        closeRoute();
       },
     }),
   );

@@ -28,27 +28,31 @@ export function SettingsScreen(): ReactNode {
           icon="person"
           label="Your name"
           value={authorName || 'Not set'}
-          onPress={() => router.push('/settings/name')}
+          onPress={() => router.navigate('/settings/name')}
         />
         <ListRow
           icon="appearance"
           label="Appearance"
           value={APPEARANCE_LABELS[appearance]}
-          onPress={() => router.push('/settings/appearance')}
+          onPress={() => router.navigate('/settings/appearance')}
         />
       </ListGroup>
       <ReminderGroup />
       <ListGroup title="Family" hasIcons>
-        <ListRow icon="gift" label="Purchases" onPress={() => router.push('/settings/purchases')} />
+        <ListRow
+          icon="gift"
+          label="Purchases"
+          onPress={() => router.navigate('/settings/purchases')}
+        />
       </ListGroup>
       <ListGroup title="Your journal" hasIcons>
         <ListRow
           icon="trash"
           label="Recently deleted"
           value={deletedItemCount ? deletedItemCount.toLocaleString() : undefined}
-          onPress={() => router.push('/settings/recently-deleted')}
+          onPress={() => router.navigate('/settings/recently-deleted')}
         />
-        <ListRow icon="lock" label="Privacy" onPress={() => router.push('/settings/privacy')} />
+        <ListRow icon="lock" label="Privacy" onPress={() => router.navigate('/settings/privacy')} />
         <ListRow
           icon="storage"
           label="Storage used"

@@ -15,6 +15,7 @@ import { useProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import { useWordList } from '@/hooks/useWordList';
 
+import { MemoryBanner } from '../memories/MemoryBanner';
 import { DraftsBanner } from './DraftsBanner';
 import { PlayAllScroller } from './PlayAllScroller';
 import { WordListEmptyState } from './WordListEmptyState';
@@ -72,6 +73,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
               )}
               {profile.isReadOnly && <ReadOnlyNotice />}
               {search === '' && <DraftsBanner profile={profile} />}
+              {search === '' && <MemoryBanner profileId={profile.id} />}
               <PlayAllScroller wordList={wordList} listRef={listRef} />
             </>
           }
