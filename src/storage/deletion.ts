@@ -69,12 +69,18 @@ function applyDeletionState(
   );
 }
 
+export async function applyWordDeletion(
+  journal: Journal,
+  session: Session,
+  wordId: string,
+): Promise<void> {
+  const { word } = await requireWritableWord(session, wordId);
+  await applyDeletionState(journal, session, word, await buildDeleteOperation(session, word));
+}
+
 /** Moves the word to Recently deleted. */
 export function deleteWord(journal: Journal, wordId: string): Promise<void> {
-  return journal.database.write(async (session) => {
-    const { word } = await requireWritableWord(session, wordId);
-    await applyDeletionState(journal, session, word, await buildDeleteOperation(session, word));
-  });
+  return journal.database.write((session) => applyWordDeletion(journal, session, wordId));
 }
 
 /** Moves the version to Recently deleted. A word's last version is refused. */

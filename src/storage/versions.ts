@@ -89,8 +89,41 @@ function describeVersionEdit(version: Version, editedVersion: Version): HistoryE
   return contents;
 }
 
-function isSameRecording(first: Recording | null, second: Recording | null): boolean {
+export function isSameRecording(first: Recording | null, second: Recording | null): boolean {
   return first?.mediaId === second?.mediaId && serializeTrim(first) === serializeTrim(second);
+}
+
+export async function editVersion(
+  journal: Journal,
+  session: Session,
+  versionId: string,
+  input: Partial<VersionInput>,
+): Promise<void> {
+  const version = await requireVersion(session, versionId);
+  if (version.deletedAt !== null) {
+    throw new JournalError('notFound', `Version ${versionId} is deleted`);
+  }
+  const { word, profile } = await requireWritableWord(session, version.wordId);
+  const values = createVersionSchema({
+    today: getToday(journal),
+    birthDate: profile.birthDate,
+    storedHeardOn: version.heardOn,
+  })
+    .partial()
+    .parse(input);
+  if (values.audio && isSameRecording(values.audio, version.audio)) delete values.audio;
+  const fields = pickChangedFields(version, values);
+  if (Object.keys(fields).length === 0) return;
+
+  const editedVersion = { ...version, ...fields, updatedAt: getNextUpdatedAt(journal, version) };
+  const historyEvents = describeVersionEdit(version, editedVersion).map((content) =>
+    buildHistoryEvent(journal, word, content),
+  );
+  await applyWordChanges(journal, session, profile.id, {
+    created: { historyEvents },
+    updated: { versions: [editedVersion] },
+    edits: [createUpsertChange('version', editedVersion, word.id, fields)],
+  });
 }
 
 /** Corrects, re-records or trims a version. Pass only the fields that the user changed. */
@@ -99,31 +132,5 @@ export function updateVersion(
   versionId: string,
   input: Partial<VersionInput>,
 ): Promise<void> {
-  return journal.database.write(async (session) => {
-    const version = await requireVersion(session, versionId);
-    if (version.deletedAt !== null) {
-      throw new JournalError('notFound', `Version ${versionId} is deleted`);
-    }
-    const { word, profile } = await requireWritableWord(session, version.wordId);
-    const values = createVersionSchema({
-      today: getToday(journal),
-      birthDate: profile.birthDate,
-      storedHeardOn: version.heardOn,
-    })
-      .partial()
-      .parse(input);
-    if (values.audio && isSameRecording(values.audio, version.audio)) delete values.audio;
-    const fields = pickChangedFields(version, values);
-    if (Object.keys(fields).length === 0) return;
-
-    const editedVersion = { ...version, ...fields, updatedAt: getNextUpdatedAt(journal, version) };
-    const historyEvents = describeVersionEdit(version, editedVersion).map((content) =>
-      buildHistoryEvent(journal, word, content),
-    );
-    await applyWordChanges(journal, session, profile.id, {
-      created: { historyEvents },
-      updated: { versions: [editedVersion] },
-      edits: [createUpsertChange('version', editedVersion, word.id, fields)],
-    });
-  });
+  return journal.database.write((session) => editVersion(journal, session, versionId, input));
 }

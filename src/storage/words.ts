@@ -74,7 +74,7 @@ function describeWordEdit(word: Word, editedWord: Word): HistoryEventContent[] {
   return contents;
 }
 
-async function editWord(
+export async function editWord(
   journal: Journal,
   session: Session,
   word: Word,
@@ -115,6 +115,19 @@ export function mergeMeanings(meaning: string | null, addedMeaning: string): str
   return mergedMeaning.length <= MAX_MEANING_LENGTH ? mergedMeaning : addedMeaning;
 }
 
+/** Adds a duplicate's note and photo to `word`. History keeps the photo that is replaced. */
+export function absorbWordDetails(
+  journal: Journal,
+  session: Session,
+  word: Word,
+  duplicate: Pick<Word, 'meaning' | 'photoMediaId'>,
+): Promise<void> {
+  return editWord(journal, session, word, {
+    meaning: mergeMeanings(word.meaning, duplicate.meaning?.trim() ?? ''),
+    photoMediaId: duplicate.photoMediaId ?? undefined,
+  });
+}
+
 /** Saves a new-word form as a version of the duplicate `wordId`, with its note and photo. */
 export function addDuplicateAsVersion(
   journal: Journal,
@@ -124,9 +137,6 @@ export function addDuplicateAsVersion(
   return journal.database.write(async (session) => {
     const { word, profile } = await requireWritableWord(session, wordId);
     await insertVersion(journal, session, { word, profile, versionId }, input);
-    await editWord(journal, session, word, {
-      meaning: mergeMeanings(word.meaning, input.meaning.trim()),
-      photoMediaId: input.photoMediaId ?? undefined,
-    });
+    await absorbWordDetails(journal, session, word, input);
   });
 }
