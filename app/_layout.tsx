@@ -26,6 +26,10 @@ export default function RootRoute(): ReactNode {
         <Stack.Screen name="profiles/[profileId]/choose-word" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="paywall" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="settings/name" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="profiles/[profileId]/words/new" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="words/[wordId]/edit" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="words/[wordId]/versions/new" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="versions/[versionId]/edit" options={FORM_SHEET_OPTIONS} />
       </Stack>
     </RootFrame>
   );

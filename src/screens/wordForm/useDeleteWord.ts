@@ -1,0 +1,50 @@
+import { useConfirmSheet } from '@/components/sheets/useConfirmSheet';
+import { showErrorToast, showToast } from '@/components/toast';
+import { DELETED_RETENTION_DAYS, FREE_WORD_COUNT } from '@/domain/limits';
+import { useJournalMutation } from '@/hooks/journalQueries';
+import { useApplication } from '@/hooks/useApplication';
+import { usePaywall } from '@/hooks/usePaywall';
+import { deleteWord, restoreWord } from '@/storage/deletion';
+import { checkCanAddWord } from '@/storage/writeRules';
+
+const RETENTION_MESSAGE = `It stays in Recently deleted for ${DELETED_RETENTION_DAYS} days, with its recordings.`;
+const LIMIT_MESSAGE = `Bringing it back needs Unlimited words while ${FREE_WORD_COUNT} others are saved.`;
+
+interface DeletionRequest {
+  wordId: string;
+  profileId: string;
+  title: string;
+  reason?: string;
+}
+
+/** Returns a function that asks, deletes the word, calls `onDeleted` and offers Undo. */
+export function useDeleteWord(onDeleted: () => void): (request: DeletionRequest) => Promise<void> {
+  const { journal } = useApplication();
+  const confirm = useConfirmSheet();
+  const { runWithinLimits } = usePaywall();
+  const deletion = useJournalMutation(deleteWord);
+
+  function undoDeletion(wordId: string): void {
+    runWithinLimits(() => restoreWord(journal, wordId)).catch(showErrorToast);
+  }
+
+  return async ({ wordId, profileId, title, reason }) => {
+    const isAtLimit = await checkCanAddWord(journal, profileId).then(
+      () => false,
+      () => true,
+    );
+    const message = [reason, RETENTION_MESSAGE, isAtLimit && LIMIT_MESSAGE]
+      .filter(Boolean)
+      .join(' ');
+    if (!(await confirm({ title, message, confirmLabel: 'Delete word' }))) return;
+    deletion.mutate(wordId, {
+      onError: showErrorToast,
+      onSuccess() {
+        showToast('Word deleted', {
+          action: { label: 'Undo', onPress: () => undoDeletion(wordId) },
+        });
+        onDeleted();
+      },
+    });
+  };
+}
