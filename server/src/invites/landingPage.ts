@@ -15,9 +15,9 @@ const STYLES = `
   code { font: 600 0.875rem ui-monospace, monospace; overflow-wrap: anywhere;
     -webkit-user-select: all; user-select: all; }`;
 
-const LOGO = `<svg width="88" height="88" viewBox="0 0 88 88" aria-hidden="true">
-  <rect width="88" height="88" rx="20" fill="#ffd23f"/>
-  <path d="M22 40v8M33 31v26M44 23v42M55 33v22M66 39v10" stroke="#111114" stroke-width="6" stroke-linecap="round"/>
+const LOGO = `<svg width="88" height="88" viewBox="0 0 100 100" aria-hidden="true">
+  <path fill="#ffd23f" d="M50 2c27.6 0 50 18.8 50 42S77.6 86 50 86c-4.7 0-9.2-.5-13.5-1.5L15.2 97.2c-1.4.8-3-.4-2.6-1.9l5-19.3C6.8 68.3 0 56.8 0 44 0 20.8 22.4 2 50 2Z"/>
+  <path stroke="#2a2205" stroke-width="7" stroke-linecap="round" d="M27 40.5v7M38.5 34v20M50 26v36M61.5 34v20M73 40.5v7"/>
 </svg>`;
 
 function renderPage(title: string, content: string): string {
