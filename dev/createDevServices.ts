@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { expoCamera } from '@/services/camera/expoCamera';
 import { createPhoneServices } from '@/services/createPhoneServices';
 import { expoDevice } from '@/services/device/expoDevice';
 import type { Services } from '@/services/Services';
@@ -12,6 +13,7 @@ import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { createFakeNotifications } from './standIns/fakeNotifications';
+import { withPermissionOverride } from './standIns/permissionOverrides';
 import { BrowserDatePicker } from './standIns/pickers/BrowserDatePicker';
 import { BrowserTimePicker } from './standIns/pickers/BrowserTimePicker';
 
@@ -21,7 +23,8 @@ function createBrowserStandIns(): Partial<Services> {
     documents: createBrowserFileStore('documents'),
     cache: createBrowserFileStore('cache'),
     secureStore: browserSecureStore,
-    recorder: browserRecorder,
+    recorder: withPermissionOverride(browserRecorder, 'microphone', 'denied'),
+    camera: withPermissionOverride(expoCamera, 'camera', false),
     dateTimePickers: { DatePicker: BrowserDatePicker, TimePicker: BrowserTimePicker },
     sharing: browserSharing,
     printer: browserPrinter,
