@@ -1,7 +1,9 @@
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 
+import type { Application } from '@/application/createApplication';
 import { ApplicationProvider } from '@/bootstrap/ApplicationProvider';
+import { useApplication } from '@/hooks/useApplication';
 
 import { createTestServices, type TestServices } from './createTestServices';
 
@@ -10,8 +12,24 @@ export function renderApp({
   services = createTestServices(),
   initialUrl = '/',
 }: { services?: TestServices; initialUrl?: string } = {}) {
-  function Provider({ children }: PropsWithChildren) {
-    return <ApplicationProvider services={services}>{children}</ApplicationProvider>;
+  let runningApplication: Application | undefined;
+  function ApplicationProbe() {
+    const application = useApplication();
+    useEffect(() => void (runningApplication = application), [application]);
+    return null;
   }
-  return { services, router: renderRouter('./app', { initialUrl, wrapper: Provider }) };
+  function Provider({ children }: PropsWithChildren) {
+    return (
+      <ApplicationProvider services={services}>
+        <ApplicationProbe />
+        {children}
+      </ApplicationProvider>
+    );
+  }
+  return {
+    services,
+    router: renderRouter('./app', { initialUrl, wrapper: Provider }),
+    /** Available once a screen is shown. Writes to its journal refresh the screens, as sync does. */
+    getApplication: () => runningApplication!,
+  };
 }

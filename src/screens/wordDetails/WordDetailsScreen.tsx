@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
@@ -24,7 +24,7 @@ const TABS = [
 
 function WordMenuButton({ word }: Pick<WordContext, 'word'>): ReactNode {
   const showActions = useActionSheet();
-  const requestDeletion = useDeleteWord(goBack);
+  const requestDeletion = useDeleteWord(useCloseRoute());
   const openMenu = (): void =>
     showActions({
       title: word.correctWord,

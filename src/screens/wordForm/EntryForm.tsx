@@ -5,7 +5,7 @@ import { FormProvider, useForm, useWatch, type DefaultValues } from 'react-hook-
 import type { z } from 'zod';
 
 import { describeError } from '@/components/describeError';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { VersionInput } from '@/domain/inputSchemas';
@@ -51,10 +51,11 @@ export function EntryForm<Values extends VersionInput>(props: Props<Values>): Re
     hasDraft ? RECORDING_KEPT_MESSAGE : undefined,
   );
   const isStoringPhoto = useIsStoringPhoto();
+  const closeRoute = useCloseRoute();
   // A ref, because a second tap can arrive before the render that disables the button.
   const phaseRef = useRef<'editing' | 'saving' | 'closed'>('editing');
 
-  const closeForm: CloseForm = (navigate = goBack) => {
+  const closeForm: CloseForm = (navigate = closeRoute) => {
     phaseRef.current = 'closed';
     haptics.play('success');
     disableGuard();

@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { ProfileInput } from '@/domain/inputSchemas';
+import { getMediaPath } from '@/domain/media';
+import type { Journal } from '@/storage/Journal';
+import { getWordDetails, listWords } from '@/storage/wordQueries';
+
+import { addTestProfile } from './journal';
+import { pressButton, seedServices } from './screenTests';
+
+/** A device with one child. `journal` is a second connection, for setting up and inspecting. */
+export async function createDeviceWithChild(profile: Partial<ProfileInput> = {}) {
+  const { seeded, ...device } = await seedServices((journal) => addTestProfile(journal, profile));
+  return { ...device, profileId: seeded };
+}
+
+export async function openHistoryTab() {
+  fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+}
+
+export async function enterText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function enterWord(childForm: string, correctWord: string) {
+  await enterText('How Mila says it', childForm);
+  await enterText('The real word', correctWord);
+}
+
+export async function selectHeardOn(date: string) {
+  await pressButton(/^Heard on/);
+  await enterText('Date picker', date);
+}
+
+export async function listStoredWords(journal: Journal, profileId: string) {
+  const { words } = await listWords(journal, { profileId, sort: 'alphabetical' });
+  return Promise.all(words.map(async ({ id }) => (await getWordDetails(journal, id))!));
+}
+
+/** Returns the text that the photo stand-ins write as a photo's bytes. */
+export async function readStoredPhoto(journal: Journal, mediaId: string | null | undefined) {
+  if (!mediaId) return null;
+  const bytes = await journal.documents.readBytes(getMediaPath({ mediaId, kind: 'photo' }));
+  return Buffer.from(bytes).toString();
+}
