@@ -133,8 +133,11 @@ export function createRecordingController(
   async function meterUntilEnd(session: RecorderSession): Promise<void> {
     const allowSleep = device.keepAwake('recording');
     const pollTimer = setInterval(() => pollRecorder(session), LEVEL_INTERVAL_MS);
-    const unsubscribe = appLifecycle.subscribe(() => requestEnd('interrupted'));
-    if (appLifecycle.getState() !== 'active') requestEnd('interrupted');
+    const endUnlessActive = (): void => {
+      if (appLifecycle.getState() !== 'active') requestEnd('interrupted');
+    };
+    const unsubscribe = appLifecycle.subscribe(endUnlessActive);
+    endUnlessActive();
     await new Promise<void>((resolve) => {
       const unsubscribeFromStore = store.subscribe(({ endReason }) => {
         if (endReason === null) return;

@@ -1,0 +1,112 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { openApp } from '../support/openApp';
+import {
+  attachFixture,
+  dragSlider,
+  getButton,
+  measurePlayback,
+  recordTake,
+} from '../support/recording';
+
+const MIN_SPEECH_PEAK = 0.05;
+
+async function createChild(page: Page) {
+  await openApp(page);
+  await getButton(page, 'Create').click();
+  await page.getByLabel('Name', { exact: true }).fill('Mila');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Mila/).click();
+}
+
+async function saveWord(page: Page) {
+  await page.getByLabel('How Mila says it').fill('pasketti');
+  await page.getByLabel('The real word').fill('spaghetti');
+  await getButton(page, 'Save').click();
+}
+
+test('two recorded versions of a word both play after a reload', async ({ page }) => {
+  await createChild(page);
+  await recordTake(page, 'Record');
+  await getButton(page, 'Keep').click();
+  await saveWord(page);
+
+  await getButton(page, /^pasketti, spaghetti/).click();
+  await getButton(page, 'New version').click();
+  await recordTake(page, 'Record how it sounds', 3);
+  await getButton(page, 'Keep').click();
+  await page.getByLabel('How Mila says it').fill('sketti');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /^Play sketti from/)).toBeVisible();
+
+  await page.reload();
+  const first = await measurePlayback(page, /^Play pasketti from/);
+  const second = await measurePlayback(page, /^Play sketti from/);
+
+  expect(first.uri).not.toBe(second.uri);
+  for (const output of [first, second]) {
+    expect(output.endSeconds).toBeGreaterThan(1.5);
+    expect(output.endSeconds).toBeCloseTo(output.durationSeconds, 1);
+    expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
+  }
+});
+
+test('acceptance 5: a recording stops by itself at 60 s and plays back at about 60 s', async ({
+  page,
+}) => {
+  test.slow();
+  await createChild(page);
+  await getButton(page, 'Record').click();
+  await expect(page.getByText(/That’s a full minute/)).toBeVisible({ timeout: 90_000 });
+
+  const output = await measurePlayback(page, 'Play the new recording');
+  expect(Math.abs(output.endSeconds - 60)).toBeLessThan(2);
+  expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
+});
+
+test('a swipe-down ends the take, which is still there after a reload', async ({ page }) => {
+  await createChild(page);
+  await getButton(page, 'Record').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:0[2-9]/);
+  await page.getByRole('heading', { name: 'Listening to Mila' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 800, { steps: 10 });
+  await page.mouse.up();
+  await expect(getButton(page, '1 recording to name')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, '1 recording to name').click();
+  const output = await measurePlayback(page, /^Play the recording/);
+  expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
+});
+
+test('an attached file plays only between the dragged trim handles', async ({ page }) => {
+  await createChild(page);
+  await getButton(page, 'Add word').click();
+  await attachFixture(page, 'silence-60s.m4a');
+  await getButton(page, 'Recording options').click();
+  await getButton(page, 'Trim').click();
+  await dragSlider(page, 'Start', 140);
+  await dragSlider(page, 'End', -150);
+  const readSeconds = async (name: string) =>
+    Number(await page.getByRole('slider', { name }).getAttribute('aria-valuenow')) / 1000;
+  const startSeconds = await readSeconds('Start');
+  const endSeconds = await readSeconds('End');
+  expect(startSeconds).toBeGreaterThan(20);
+  expect(endSeconds).toBeLessThan(40);
+  await getButton(page, 'Done').click();
+  await saveWord(page);
+
+  const output = await measurePlayback(page, 'Play pasketti');
+  expect(output.startSeconds).toBeCloseTo(startSeconds, 1);
+  expect(output.endSeconds).toBeGreaterThan(endSeconds - 0.1);
+  expect(output.endSeconds).toBeLessThan(40);
+});
+
+test('dragging the waveform moves the start of playback', async ({ page }) => {
+  await createChild(page);
+  await recordTake(page, 'Record', 4);
+  await dragSlider(page, /^Position in/, 80);
+  const output = await measurePlayback(page, 'Play the new recording');
+  expect(output.startSeconds / output.durationSeconds).toBeGreaterThan(0.6);
+});
