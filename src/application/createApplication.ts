@@ -1,6 +1,7 @@
 import { createPlaybackController, type PlaybackController } from '@/audio/playbackController';
 import { recoverRecordings } from '@/audio/recoverRecordings';
 import { loadEntitlementStore, type EntitlementStore } from '@/billing/entitlementStore';
+import { deleteTemporaryFiles } from '@/import-export/temporaryFiles';
 import { createReminderScheduler, type ReminderScheduler } from '@/reminders/reminderScheduler';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Services } from '@/services/Services';
@@ -42,6 +43,8 @@ export async function createApplication(services: Services): Promise<Application
     reminders,
     playback,
     start() {
+      // The next launch repeats a failed deletion.
+      deleteTemporaryFiles(journal).catch(() => undefined);
       stopFunctions.push(entitlements.start());
       stopFunctions.push(reminders.start());
       stopFunctions.push(playback.start());

@@ -6,18 +6,16 @@ const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 export const expoPhotoEncoder: PhotoEncoder = {
-  async encodePhoto(sourceUri) {
+  async encodePhoto(sourceUri, maxSidePx = MAX_SIDE_PX) {
     const context = ImageManipulator.manipulate(sourceUri);
     const images: ImageRef[] = [];
     try {
       // Only the rendered image has reliable dimensions: a camera can report them unrotated.
       let image = await context.renderAsync();
       images.push(image);
-      if (Math.max(image.width, image.height) > MAX_SIDE_PX) {
+      if (Math.max(image.width, image.height) > maxSidePx) {
         // With one dimension, `resize` keeps the aspect ratio.
-        context.resize(
-          image.width >= image.height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX },
-        );
+        context.resize(image.width >= image.height ? { width: maxSidePx } : { height: maxSidePx });
         image = await context.renderAsync();
         images.push(image);
       }
