@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,7 @@ export function FirstLaunch({ onCreate }: { onCreate: () => void }): ReactNode {
         message="Keep the way they say it, in their own voice, before they learn to say it right."
       >
         <Button label="Create" onPress={onCreate} />
+        <Button label="Restore a backup" variant="plain" onPress={() => router.push('/restore')} />
       </EmptyState>
       <View style={styles.privacyNote}>
         <Icon name="lock" size={16} color="textMuted" />

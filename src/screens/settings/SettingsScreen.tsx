@@ -47,6 +47,11 @@ export function SettingsScreen(): ReactNode {
       </ListGroup>
       <ListGroup title="Your journal" hasIcons>
         <ListRow
+          icon="archive"
+          label="Export and import"
+          onPress={() => router.push('/settings/export')}
+        />
+        <ListRow
           icon="trash"
           label="Recently deleted"
           value={deletedItemCount ? deletedItemCount.toLocaleString() : undefined}

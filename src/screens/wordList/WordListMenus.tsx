@@ -43,6 +43,16 @@ export function MoreButton({ profile }: { profile: ProfileSummary }): ReactNode 
           icon: 'edit',
           onPress: () => router.navigate(`/profiles/${profile.id}/edit`),
         },
+        profile.wordCount > 0 && {
+          label: 'Print a dictionary',
+          icon: 'book',
+          onPress: () => router.navigate(`/profiles/${profile.id}/dictionary`),
+        },
+        {
+          label: 'Export an archive',
+          icon: 'archive',
+          onPress: () => router.navigate(`/profiles/${profile.id}/archive`),
+        },
         profile.isReadOnly && {
           label: 'Delete this copy',
           icon: 'trash',
