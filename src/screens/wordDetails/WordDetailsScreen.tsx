@@ -14,6 +14,7 @@ import type { WordContext } from '@/storage/wordContext';
 
 import { useDeleteWord } from '../wordForm/useDeleteWord';
 import { HistoryList } from './HistoryList';
+import { ShareRecordingButton } from './ShareRecordingButton';
 import { VersionTimeline } from './VersionTimeline';
 import { WordHero } from './WordHero';
 
@@ -56,7 +57,12 @@ function WordDetailsContent({ word, profile }: WordContext): ReactNode {
   return (
     <Screen
       background="plain"
-      actions={<>{canEdit && <WordMenuButton word={word} />}</>}
+      actions={
+        <>
+          <ShareRecordingButton word={word} />
+          {canEdit && <WordMenuButton word={word} />}
+        </>
+      }
       footer={
         canEdit && (
           <Button
