@@ -10,6 +10,8 @@ import { schedulePurge } from './maintenance/purge.js';
 import { Realtime } from './realtime/Realtime.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Longer than a proxy's usual 60 s, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -28,7 +30,7 @@ export async function startServer(
   const realtime = new Realtime(dependencies);
   const context = { ...dependencies, realtime };
 
-  const httpServer = createServer(createApp(context));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   realtime.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopPurge = schedulePurge(context);

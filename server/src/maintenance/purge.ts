@@ -24,11 +24,16 @@ async function writeProfile(
   profileId: string,
   write: (transaction: Executor) => Promise<boolean>,
 ): Promise<void> {
-  const changedProfile = await runTransaction(context.database, async (transaction) => {
-    const profile = await lockProfile(transaction, profileId);
-    return profile && (await write(transaction)) ? profile : undefined;
-  });
-  if (changedProfile) context.realtime.emitProfileChanged(changedProfile);
+  try {
+    const changedProfile = await runTransaction(context.database, async (transaction) => {
+      const profile = await lockProfile(transaction, profileId);
+      return profile && (await write(transaction)) ? profile : undefined;
+    });
+    if (changedProfile) context.realtime.emitProfileChanged(changedProfile);
+  } catch (error) {
+    // The other profiles are still purged, and the next run retries this one.
+    context.logger.error({ error, profileId }, 'purge of a profile failed');
+  }
 }
 
 async function purgeExpiredRecords(context: Context, now: number): Promise<void> {

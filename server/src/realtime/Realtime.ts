@@ -4,6 +4,7 @@ import { Server, type Socket } from 'socket.io';
 import { authenticateToken, isOwner, requireSubscription } from '../access/service.js';
 import type { Context } from '../context.js';
 import { convertToApiError } from '../http/errorHandler.js';
+import { ApiError } from '../http/errors.js';
 import { MAX_JSON_BYTES } from '../limits.js';
 import { AdapterPool } from './AdapterPool.js';
 
@@ -35,12 +36,7 @@ export class Realtime {
         },
       );
     });
-    // A revocation during the handshake finds no connected socket, so check once more.
-    this.io.on('connection', (socket) => {
-      authenticateToken(dependencies, socket.handshake.auth.token).catch(() =>
-        socket.disconnect(true),
-      );
-    });
+    this.io.on('connection', (socket) => void this.verifyAccess(socket));
   }
 
   attach(httpServer: HttpServer): void {
@@ -69,6 +65,17 @@ export class Realtime {
       ? [`owner:${caller.accountId}`]
       : [`profile:${caller.memberProfileId}`, `member:${caller.memberId}`];
     await socket.join([`account:${caller.accountId}`, `session:${caller.sessionId}`, ...roleRooms]);
+  }
+
+  /** A revocation during the handshake finds no connected socket, so check once more after it. */
+  private async verifyAccess(socket: Socket): Promise<void> {
+    try {
+      await authenticateToken(this.dependencies, socket.handshake.auth.token);
+    } catch (error) {
+      // A client reconnects after a closed transport, but not after a disconnect.
+      if (error instanceof ApiError) socket.disconnect(true);
+      else socket.conn.close();
+    }
   }
 
   /**
