@@ -6,6 +6,7 @@ import { createPhoneServices } from '@/services/createPhoneServices';
 import { expoDevice } from '@/services/device/expoDevice';
 import type { Services } from '@/services/Services';
 
+import { getDevServerUrl } from './getDevServerUrl';
 import { createBrowserFileStore } from './standIns/browserFileStore';
 import { browserRecorder } from './standIns/browserRecorder';
 import { browserSecureStore } from './standIns/browserSecureStore';
@@ -13,15 +14,19 @@ import { browserPrinter, browserSharing } from './standIns/browserSharing';
 import { devClock } from './standIns/devClock';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { createFakeNotifications } from './standIns/fakeNotifications';
+import { createFetchFileTransfer } from './standIns/fetchFileTransfer';
 import { withPermissionOverride } from './standIns/permissionOverrides';
 import { BrowserDatePicker } from './standIns/pickers/BrowserDatePicker';
 import { BrowserTimePicker } from './standIns/pickers/BrowserTimePicker';
 
 /** Replaces what has no browser implementation. */
 function createBrowserStandIns(): Partial<Services> {
+  const documents = createBrowserFileStore('documents');
+  const cache = createBrowserFileStore('cache');
   return {
-    documents: createBrowserFileStore('documents'),
-    cache: createBrowserFileStore('cache'),
+    documents,
+    cache,
+    fileTransfer: createFetchFileTransfer({ documents, cache, fetch: (request) => fetch(request) }),
     secureStore: browserSecureStore,
     recorder: withPermissionOverride(browserRecorder, 'microphone', 'denied'),
     camera: withPermissionOverride(expoCamera, 'camera', false),
@@ -32,6 +37,7 @@ function createBrowserStandIns(): Partial<Services> {
     notifications: createFakeNotifications({ keyValueStore: AsyncStorage, clock: devClock }),
     device: {
       ...expoDevice,
+      getName: () => 'Browser preview',
       setAppearance: () => undefined,
       openSettings: async () => alert('On a phone this opens the system settings.'),
     },
@@ -43,5 +49,5 @@ export function createDevServices(): Services {
     ...createPhoneServices(),
     ...(Platform.OS === 'web' ? createBrowserStandIns() : {}),
   };
-  return { ...services, billing: createFakeBilling(services) };
+  return { ...services, serverUrl: getDevServerUrl(), billing: createFakeBilling(services) };
 }

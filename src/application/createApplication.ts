@@ -7,6 +7,8 @@ import { subscribeToForeground } from '@/services/appState/subscribeToForeground
 import type { Services } from '@/services/Services';
 import { openJournal, type Journal } from '@/storage/Journal';
 import { purgeExpiredItems } from '@/storage/purge';
+import { createSyncEngine } from '@/sync/createSyncEngine';
+import type { SyncEngine } from '@/sync/SyncEngine';
 
 /** The app's long-lived objects, free of React. */
 export interface Application {
@@ -15,6 +17,7 @@ export interface Application {
   entitlements: EntitlementStore;
   reminders: ReminderScheduler;
   playback: PlaybackController;
+  sync: SyncEngine;
   /** Starts background work. Call it after the first screen is shown. */
   start(): void;
   /** Stops background work and closes the database. */
@@ -35,6 +38,7 @@ export async function createApplication(services: Services): Promise<Application
   const journal = await openJournal(services, entitlements.getState);
   const playback = createPlaybackController(journal, services);
   const reminders = createReminderScheduler(services, journal);
+  const sync = createSyncEngine(journal, services, entitlements);
   const stopFunctions: (() => void)[] = [];
   return {
     services,
@@ -42,6 +46,7 @@ export async function createApplication(services: Services): Promise<Application
     entitlements,
     reminders,
     playback,
+    sync,
     start() {
       // The next launch repeats a failed deletion.
       deleteTemporaryFiles(journal).catch(() => undefined);
@@ -50,9 +55,11 @@ export async function createApplication(services: Services): Promise<Application
       stopFunctions.push(playback.start());
       void recoverRecordings(journal, services.recorder, launchedAt);
       stopFunctions.push(startPurging(services, journal));
+      sync.start();
     },
     async stop() {
       stopFunctions.forEach((stopWork) => stopWork());
+      await sync.stop();
       await journal.database.close();
     },
   };

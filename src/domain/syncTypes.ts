@@ -1,4 +1,4 @@
-import type { ShareMember, Timestamp } from './types';
+import type { HistoryEvent, Profile, ShareMember, Timestamp, Version, Word } from './types';
 
 /** This phone's link to the owner's account. A phone that only joins profiles has none. */
 export type AccountState =
@@ -30,4 +30,22 @@ export interface MemberSummary extends ShareMember {
   /** When an open invite stops working. */
   inviteExpiresAt: Timestamp | null;
   isSelf: boolean;
+}
+
+type Pulled<Record> = Record & {
+  /** The record's `updatedAt` on the server, whatever is pending on this device. */
+  serverUpdatedAt: Timestamp;
+};
+
+/** The records of one pull page, by kind. */
+export interface PulledRecords {
+  /** Empty, or the profile itself. */
+  profiles: Pulled<Profile>[];
+  words: Pulled<Word>[];
+  versions: Pulled<Version>[];
+  historyEvents: HistoryEvent[];
+  members: Omit<MemberSummary, 'isSelf'>[];
+  /** Files that the server now holds. */
+  mediaIds: string[];
+  purgedIds: Record<'word' | 'version' | 'media', string[]>;
 }

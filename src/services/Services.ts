@@ -15,6 +15,7 @@ import type { Haptics } from './haptics/Haptics';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 import type { PhotoEncoder } from './photos/PhotoEncoder';
 import type { PhotoLibrary } from './photos/PhotoLibrary';
+import type { FileTransfer, Network, OpenSocket } from './network/Network';
 import type { Notifications } from './notifications/Notifications';
 import type { Printer } from './printer/Printer';
 import type { Sharing } from './sharing/Sharing';
@@ -31,14 +32,25 @@ export interface StorageServices {
   cryptography: Cryptography;
 }
 
-/** Every device and network facility. An entry point creates it and passes it to the app. */
-export interface Services extends StorageServices {
+/** The facilities that the sync engine needs. */
+export interface SyncServices extends StorageServices {
+  /** Without a trailing slash. Null when the build has no server. */
+  serverUrl: string | null;
   /** Secrets, kept on this device only. */
   secureStore: KeyValueStore;
+  appLifecycle: AppLifecycle;
+  device: Pick<Device, 'getName'>;
+  network: Network;
+  fetch: (request: Request) => Promise<Response>;
+  fileTransfer: FileTransfer;
+  openSocket: OpenSocket;
+}
+
+/** Every device and network facility. An entry point creates it and passes it to the app. */
+export interface Services extends SyncServices {
   sharing: Sharing;
   documentPicker: DocumentPicker;
   printer: Printer;
-  appLifecycle: AppLifecycle;
   player: Player;
   recorder: Recorder;
   clipboard: Clipboard;

@@ -16,6 +16,10 @@ import { expoDocumentPicker } from './documentPicker/expoDocumentPicker';
 import { createExpoFileStore } from './files/expoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
 import { secureKeyValueStore } from './keyValue/secureKeyValueStore';
+import { expoFileTransfer } from './network/expoFileTransfer';
+import { createExpoNetwork } from './network/expoNetwork';
+import { openSocketIo } from './network/openSocketIo';
+import { parseServerUrl } from './network/parseServerUrl';
 import { expoPhotoEncoder } from './photos/expoPhotoEncoder';
 import { expoPhotoLibrary } from './photos/expoPhotoLibrary';
 import { expoNotifications } from './notifications/expoNotifications';
@@ -31,6 +35,11 @@ export function createPhoneServices(): Services {
     cache: createExpoFileStore(() => Paths.cache),
     keyValueStore: AsyncStorage,
     secureStore: secureKeyValueStore,
+    serverUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+    network: createExpoNetwork(),
+    fetch: (request) => fetch(request),
+    fileTransfer: expoFileTransfer,
+    openSocket: openSocketIo,
     sharing: phoneSharing,
     documentPicker: expoDocumentPicker,
     printer: expoPrinter,

@@ -1,8 +1,7 @@
 import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
-import type { ChangeOperation } from '@/domain/changes';
+import { listSeenIds, type ChangeOperation } from '@/domain/changes';
 import { JournalError } from '@/domain/JournalError';
-import { listMediaReferences } from '@/domain/media';
 import type { Version, Word } from '@/domain/types';
 import type { DeletedItem } from '@/domain/views';
 
@@ -21,7 +20,6 @@ export async function requireWord(session: Session, wordId: string): Promise<Wor
   return word;
 }
 
-/** Lists what this device has seen of the word, so that a delete removes nothing else. */
 async function buildDeleteOperation(session: Session, word: Word): Promise<ChangeOperation> {
   const seenVersions = await session
     .select(versionColumns)
@@ -31,16 +29,7 @@ async function buildDeleteOperation(session: Session, word: Word): Promise<Chang
     .select()
     .from(historyEvents)
     .where(and(eq(historyEvents.profileId, word.profileId), eq(historyEvents.wordId, word.id)));
-  const seenMedia = listMediaReferences({
-    words: [word],
-    versions: seenVersions,
-    historyEvents: seenEvents,
-  });
-  return {
-    operation: 'delete',
-    seenVersionIds: seenVersions.map(({ id }) => id),
-    seenMediaIds: seenMedia.map(({ mediaId }) => mediaId),
-  };
+  return { operation: 'delete', ...listSeenIds(seenVersions, seenEvents) };
 }
 
 function applyDeletionState(

@@ -6,7 +6,7 @@ import type { MediaKind } from '@/domain/types';
 import { insertRows, isAmong } from './database/bulk';
 import type { Session } from './database/Database';
 import type { Journal } from './Journal';
-import { releasedMedia } from './schema';
+import { mediaTransfers, releasedMedia } from './schema';
 
 /** Moves a recorded, picked or processed file into the journal and returns its new media id. */
 export async function storeMediaFile(
@@ -19,13 +19,17 @@ export async function storeMediaFile(
   return mediaId;
 }
 
+export async function hasMediaFile(journal: Journal, reference: MediaReference): Promise<boolean> {
+  return (await journal.documents.getInfo(getMediaPath(reference))) !== null;
+}
+
 /** Returns null when the file is not on this device. */
 export async function getMediaUri(
   journal: Journal,
   reference: MediaReference,
 ): Promise<string | null> {
-  const path = getMediaPath(reference);
-  return (await journal.documents.getInfo(path)) ? journal.documents.getUri(path) : null;
+  if (!(await hasMediaFile(journal, reference))) return null;
+  return journal.documents.getUri(getMediaPath(reference));
 }
 
 export function getMediaByteCount(journal: Journal): Promise<number> {
@@ -82,6 +86,9 @@ export async function deleteReleasedMedia(
     for (const reference of references.filter(({ mediaId }) => unreferencedIds.has(mediaId))) {
       await journal.documents.deleteFile(getMediaPath(reference));
     }
+    await session
+      .delete(mediaTransfers)
+      .where(isAmong(mediaTransfers.mediaId, [...unreferencedIds]));
     await session.delete(releasedMedia).where(isAmong(releasedMedia.mediaId, mediaIds));
   });
 }

@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { ChangedFields, LocalChange, SyncEntity } from '@/domain/changes';
 import type { WordMediaReference } from '@/domain/media';
 import type { HistoryEvent, Profile, Version, Word } from '@/domain/types';
 
-import { insertRows } from './database/bulk';
+import { insertRows, isAmong } from './database/bulk';
 import type { Session } from './database/Database';
 import type { Journal } from './Journal';
 import type { WordRecords } from './records';
@@ -36,13 +36,31 @@ export async function enqueueWork(
     id: journal.cryptography.createId(),
     profileId,
   }));
-  const transferRows = media.map((reference) => ({
-    ...reference,
-    profileId,
-    direction: 'upload' as const,
-  }));
+  // A word's rejected changes go out again with its new ones, which must not overtake them.
+  const wordIds = [...new Set(changes.flatMap(({ wordId }) => wordId ?? []))];
+  await session
+    .update(outbox)
+    .set({ rejectionCode: null })
+    .where(
+      and(
+        eq(outbox.profileId, profileId),
+        isAmong(outbox.wordId, wordIds),
+        isNotNull(outbox.rejectionCode),
+      ),
+    );
   await insertRows(session, outbox, outboxRows, 'skip');
-  await insertRows(session, mediaTransfers, transferRows, 'skip');
+  await enqueueTransfers(session, profileId, media, 'upload');
+}
+
+/** An upload replaces a queued download of the same file, but never the reverse. */
+export function enqueueTransfers(
+  session: Session,
+  profileId: string,
+  references: WordMediaReference[],
+  direction: 'upload' | 'download',
+): Promise<void> {
+  const rows = references.map((reference) => ({ ...reference, profileId, direction }));
+  return insertRows(session, mediaTransfers, rows, direction === 'upload' ? 'update' : 'skip');
 }
 
 export function createUpsertChange(

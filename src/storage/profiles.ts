@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { createProfileSchema, type ProfileInput } from '@/domain/inputSchemas';
 import { JournalError } from '@/domain/JournalError';
@@ -42,6 +42,10 @@ export function updateProfile(
     const values = createProfileSchema(getToday(journal)).partial().parse(input);
     const fields = pickChangedFields<Profile>(profile, values);
     if (Object.keys(fields).length === 0) return [];
+    // The server accepts changes to the profile record only from its owner.
+    if (profile.role !== 'owner') {
+      throw new JournalError('ownerOnly', `Role ${profile.role} cannot edit profile ${profileId}`);
+    }
 
     const updatedAt = getNextUpdatedAt(journal, profile);
     await session
@@ -84,7 +88,10 @@ export async function deleteProfileRows(
   return [...references, ...draftRows.map(({ mediaId }) => ({ mediaId, kind: 'audio' as const }))];
 }
 
-/** Removes the profile's rows and files at once. A member can remove only a read-only copy. */
+/**
+ * Removes the profile's rows and files at once, and queues the removal for the server. A member can
+ * remove only a read-only copy.
+ */
 export function deleteProfile(journal: Journal, profileId: string): Promise<void> {
   return writeAndReleaseMedia(journal, async (session) => {
     const profile = await requireProfile(session, profileId);
@@ -97,6 +104,11 @@ export function deleteProfile(journal: Journal, profileId: string): Promise<void
     if (profile.role === 'owner') {
       await session.insert(tombstones).values({ id: profileId }).onConflictDoNothing();
     }
+    await session.run(sql`
+      insert or replace into profile_removals (profile_id, role, author_id)
+      select profile_id, ${profile.role}, author_id from synced_profiles
+      where profile_id = ${profileId} and author_id is not null
+    `);
     return deleteProfileRows(session, profile);
   });
 }

@@ -1,6 +1,8 @@
-import { and, eq, lte, or } from 'drizzle-orm';
+import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { DAY_MS } from '@/domain/calendarDate';
+import { JournalError } from '@/domain/JournalError';
 import { DELETED_RETENTION_DAYS } from '@/domain/limits';
 import { listMediaReferences, type MediaReference } from '@/domain/media';
 import type { DeletedItem } from '@/domain/views';
@@ -11,6 +13,7 @@ import { requireWord } from './deletion';
 import { getNextUpdatedAt, type Journal } from './Journal';
 import { writeAndReleaseMedia } from './mediaFiles';
 import { enqueueWork } from './outbox';
+import { requireProfile } from './profileQueries';
 import { refreshWordSummaries } from './records';
 import { historyEvents, profiles, tombstones, versions, words } from './schema';
 import { requireVersion } from './versions';
@@ -65,6 +68,10 @@ export function purgeDeletedItem(
     const record = await (entity === 'word' ? requireWord : requireVersion)(session, id);
     // Sync can restore a record while the confirmation is on screen.
     if (record.deletedAt === null) return [];
+    const { role } = await requireProfile(session, record.profileId);
+    if (role !== 'owner') {
+      throw new JournalError('ownerOnly', `Role ${role} cannot purge ${entity} ${id}`);
+    }
     const updatedAt = getNextUpdatedAt(journal, record);
     await enqueueWork(journal, session, record.profileId, () => ({
       changes: [{ entity, recordId: id, wordId: null, updatedAt, action: { operation: 'purge' } }],
@@ -76,19 +83,34 @@ export function purgeDeletedItem(
   });
 }
 
+/**
+ * The device's clock may be wrong, so the server decides while a profile syncs, and nothing goes
+ * while its word has unsent changes or files.
+ */
+function canExpireLocally(profileId: SQLiteColumn, wordId: SQLiteColumn): SQL {
+  return sql`not exists (
+      select 1 from synced_profiles s join profiles p on p.id = s.profile_id
+      where s.profile_id = ${profileId} and s.stop_reason is null
+        and (p.role = 'editor' or exists (select 1 from sync_account where state = 'connected'))
+    )
+    and not exists (select 1 from outbox o where o.profile_id = ${profileId} and o.word_id = ${wordId})
+    and not exists (select 1 from media_transfers t where t.word_id = ${wordId} and t.direction = 'upload')`;
+}
+
 /** Permanently deletes what has been in Recently deleted for 30 days. */
 export function purgeExpiredItems(journal: Journal): Promise<void> {
   const expiryTime = journal.clock.getTime() - DELETED_RETENTION_DAYS * DAY_MS;
   return writeAndReleaseMedia(journal, async (session) => {
     const selectExpiredRows = (
       table: typeof words | typeof versions,
+      wordId: SQLiteColumn,
     ): Promise<{ id: string; profileId: string }[]> =>
       session
         .select({ id: table.id, profileId: table.profileId })
         .from(table)
-        .where(lte(table.deletedAt, expiryTime));
-    const expiredWords = await selectExpiredRows(words);
-    const expiredVersions = await selectExpiredRows(versions);
+        .where(and(lte(table.deletedAt, expiryTime), canExpireLocally(table.profileId, wordId)));
+    const expiredWords = await selectExpiredRows(words, words.id);
+    const expiredVersions = await selectExpiredRows(versions, versions.wordId);
 
     const references: MediaReference[][] = [];
     for (const profile of await session.select({ id: profiles.id }).from(profiles)) {

@@ -29,7 +29,8 @@ export const wordColumns = {
   deletedAt: words.deletedAt,
 };
 
-const { childFormKey, audioMediaId, ...storedVersionColumns } = getTableColumns(versions);
+const { childFormKey, audioMediaId, serverUpdatedAt, ...storedVersionColumns } =
+  getTableColumns(versions);
 export const versionColumns = storedVersionColumns;
 
 export interface WordRecords {

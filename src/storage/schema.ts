@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ChangeOperation, SyncEntity } from '@/domain/changes';
+import type { AccountState, StopReason, SyncConsent } from '@/domain/syncTypes';
 import type {
   HistoryEventType,
   MediaKind,
@@ -25,6 +26,9 @@ export const profiles = sqliteTable('profiles', {
   /** Live words. Triggers maintain it, so that no screen counts rows. */
   wordCount: integer('word_count').notNull().default(0),
   role: text('role').$type<MemberRole>().notNull().default('owner'),
+  syncConsent: text('sync_consent').$type<SyncConsent>(),
+  /** Here and in `words` and `versions`: `updatedAt` without the unsent changes. */
+  serverUpdatedAt: integer('server_updated_at'),
 });
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the column type.
@@ -44,6 +48,8 @@ export const words = sqliteTable(
     createdAt: integer('created_at').notNull(),
     updatedAt: integer('updated_at').notNull(),
     deletedAt: integer('deleted_at'),
+    serverUpdatedAt: integer('server_updated_at'),
+    /** An edit from this device lost a merge. */
     hasConflict: integer('has_conflict', { mode: 'boolean' }).notNull().default(false),
     // SQLite folds only ASCII, so `normalizeWord` computes these two keys.
     normalizedKey: text('normalized_key').notNull(),
@@ -86,6 +92,7 @@ export const versions = sqliteTable(
     authorName: text('author_name').notNull(),
     childFormKey: text('child_form_key').notNull(),
     audioMediaId: text('audio_media_id'),
+    serverUpdatedAt: integer('server_updated_at'),
   },
   (table) => [
     index('versions_by_word').on(table.wordId),
@@ -135,6 +142,9 @@ export const drafts = sqliteTable('drafts', {
 /** Ids of permanently deleted records, which an import must not reuse. */
 export const tombstones = sqliteTable('tombstones', {
   id: text('id').primaryKey(),
+  // Set once the server has confirmed the deletion, so that a restored server can be told again.
+  profileId: text('profile_id'),
+  entity: text('entity').$type<'word' | 'version'>(),
 });
 
 /** Files to delete once unreferenced. The row keeps an interrupted deletion from being undone. */
@@ -144,16 +154,39 @@ export const releasedMedia = sqliteTable('released_media', {
   releasedAt: integer('released_at').notNull(),
 });
 
+/** The owner's account. It has at most one row; the token is in secure storage. */
+export const syncAccount = sqliteTable('sync_account', {
+  /** The account id, which is also the author id of the owner's entries. */
+  authorId: text('author_id').primaryKey(),
+  state: text('state').$type<AccountState>().notNull(),
+  /** What this phone last told the server. Null when another phone holds the subscription. */
+  reportedSubscription: text('reported_subscription').$type<'active' | 'ended'>(),
+  isPhoneReviewNeeded: integer('is_phone_review_needed', { mode: 'boolean' })
+    .notNull()
+    .default(false),
+});
+
 /** One row for each profile that syncs. Writes to other profiles skip the outbox. */
 export const syncedProfiles = sqliteTable('synced_profiles', {
   profileId: createProfileIdColumn().primaryKey(),
-  /** The server's id for this device's user in the profile. */
+  /** The server's id for this device's user in the profile. Null until the account exists. */
   authorId: text('author_id'),
   cursor: text('cursor'),
   /** Why the server refused the profile, or null while it syncs. */
-  stopReason: text('stop_reason'),
+  stopReason: text('stop_reason').$type<StopReason>(),
   /** For a joined profile: the word count that its owner may reach there, or null for no limit. */
   maxWordCount: integer('max_word_count'),
+  /** During a full upload: the last word id sent, or '' before the first. Otherwise null. */
+  uploadedWordId: text('uploaded_word_id'),
+  /** The full upload repairs a server that was restored from a backup. */
+  isRestoring: integer('is_restoring', { mode: 'boolean' }).notNull().default(false),
+});
+
+/** Synced profiles that were deleted on this device, until the server has been told. */
+export const profileRemovals = sqliteTable('profile_removals', {
+  profileId: text('profile_id').primaryKey(),
+  role: text('role').$type<MemberRole>().notNull(),
+  authorId: text('author_id').notNull(),
 });
 
 export const members = sqliteTable(
@@ -164,6 +197,7 @@ export const members = sqliteTable(
     displayName: text('display_name').notNull(),
     role: text('role').$type<MemberRole>().notNull(),
     status: text('status').$type<MemberStatus>().notNull(),
+    inviteExpiresAt: integer('invite_expires_at'),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.id] })],
 );
@@ -180,10 +214,14 @@ export const outbox = sqliteTable(
     updatedAt: integer('updated_at').notNull(),
     action: text('action', { mode: 'json' }).$type<ChangeOperation>().notNull(),
     rejectionCode: text('rejection_code'),
+    isRejectionDismissed: integer('is_rejection_dismissed', { mode: 'boolean' })
+      .notNull()
+      .default(false),
   },
   (table) => [index('outbox_by_word').on(table.profileId, table.wordId)],
 );
 
+/** Referenced files that only this device (`upload`) or only others (`download`) may hold. */
 export const mediaTransfers = sqliteTable(
   'media_transfers',
   {
@@ -192,9 +230,20 @@ export const mediaTransfers = sqliteTable(
     kind: text('kind').$type<MediaKind>().notNull(),
     wordId: text('word_id'),
     direction: text('direction').$type<'upload' | 'download'>().notNull(),
+    failureCount: integer('failure_count').notNull().default(0),
+    rejectionCode: text('rejection_code'),
   },
   (table) => [
-    primaryKey({ columns: [table.profileId, table.mediaId] }),
-    index('media_transfers_by_word').on(table.wordId),
+    primaryKey({ columns: [table.mediaId, table.profileId] }),
+    index('media_uploads_by_word')
+      .on(table.wordId)
+      .where(sql`direction = 'upload'`),
   ],
+);
+
+/** The files that the server holds. */
+export const serverMedia = sqliteTable(
+  'server_media',
+  { profileId: createProfileIdColumn(), mediaId: text('media_id').notNull() },
+  (table) => [primaryKey({ columns: [table.profileId, table.mediaId] })],
 );

@@ -37,15 +37,22 @@ const SORT_ORDERS: Record<WordSort, { columns: SQLiteColumn[]; isAscending: bool
   versionCount: { columns: [words.versionCount, words.firstHeardOn, words.id], isAscending: false },
 };
 
+const wordChanges = sql`outbox o where o.profile_id = words.profile_id and o.word_id = words.id`;
+
 // Derived from the queues on each read, so that it cannot go stale.
-const syncState = sql<SyncState>`case
-  when not exists (select 1 from synced_profiles s where s.profile_id = words.profile_id) then 'local'
-  when words.has_conflict then 'conflict'
-  when exists (select 1 from outbox o where o.profile_id = words.profile_id and o.word_id = words.id)
-    or exists (select 1 from media_transfers t where t.word_id = words.id and t.direction = 'upload')
-    then 'pending'
-  else 'synced'
-end`;
+const syncState = sql<SyncState>`coalesce((
+  select case
+    when words.has_conflict
+      or exists (select 1 from ${wordChanges} and rejection_code is not null and not is_rejection_dismissed)
+      then 'conflict'
+    when words.id > s.uploaded_word_id
+      or exists (select 1 from ${wordChanges})
+      or exists (select 1 from media_transfers t where t.word_id = words.id and t.direction = 'upload')
+      then 'pending'
+    else 'synced'
+  end
+  from synced_profiles s where s.profile_id = words.profile_id
+), 'local')`;
 
 const wordSummaryColumns = {
   id: words.id,

@@ -4,15 +4,17 @@ import { createTestPlayer, createTestRecorder } from './audioServices';
 import { testDateTimePickers } from './dateTimePickers';
 import { createTestDeviceServices } from './deviceServices';
 import { createTestDocumentPicker, createTestPrinter, createTestSharing } from './documentServices';
+import { createTestNetworkServices, type ServerEndpoint } from './networkServices';
 import { createTestPhotoServices } from './photoServices';
 import { createMemoryKeyValueStore, createTestStorageServices } from './storageServices';
 
-/** One device's stand-ins for every service, with their test controls. */
-export function createTestServices() {
+/** One device's stand-ins for every service, with their test controls. Sync needs `server`. */
+export function createTestServices(server?: ServerEndpoint) {
   const storageServices = createTestStorageServices();
   return {
     ...storageServices,
     ...createTestDeviceServices(),
+    ...createTestNetworkServices(storageServices, server),
     billing: createFakeBilling(storageServices),
     ...createTestPhotoServices(storageServices.disk),
     player: createTestPlayer(),

@@ -32,6 +32,7 @@ export function createTestDeviceServices() {
     haptics: { play: jest.fn() },
     device: {
       setAppearance: jest.fn(),
+      getName: () => 'Test phone',
       getAppVersion: () => '1.0.0',
       openSettings: jest.fn(async () => undefined),
       keepAwake: jest.fn(() => jest.fn()),

@@ -8,6 +8,8 @@ let sqlJs: ReturnType<typeof initSqlJs> | undefined;
 export interface MemoryDatabase {
   open(): Promise<DatabaseConnection>;
   exportBytes(): Uint8Array;
+  /** Frees the WebAssembly memory, which garbage collection does not. */
+  dispose(): void;
 }
 
 export function createMemoryDatabase(initialBytes?: Uint8Array): MemoryDatabase {
@@ -40,6 +42,7 @@ export function createMemoryDatabase(initialBytes?: Uint8Array): MemoryDatabase 
         },
       };
     },
+    dispose: () => database?.close(),
     exportBytes() {
       if (!database) throw new Error('The database has not been opened');
       return database.export();

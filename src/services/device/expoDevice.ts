@@ -5,9 +5,12 @@ import { Appearance } from 'react-native';
 
 import type { Device } from './Device';
 
+const MAX_DEVICE_NAME_LENGTH = 100;
+
 export const expoDevice: Device = {
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  getName: () => Constants.deviceName?.trim().slice(0, MAX_DEVICE_NAME_LENGTH) || 'Phone',
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   openSettings: () => openSettings(),
   keepAwake(tag) {

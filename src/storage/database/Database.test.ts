@@ -8,7 +8,8 @@ import { openDatabase } from './Database';
 import { NewerDatabaseError } from './migrate';
 
 const openTestDatabase = async () => openDatabase(await createMemoryDatabase().open());
-const listIds = (database) => database.read((session) => session.select().from(tombstones));
+const listIds = (database) =>
+  database.read((session) => session.select({ id: tombstones.id }).from(tombstones));
 const insertId = (session, id) => session.insert(tombstones).values({ id });
 
 async function insertIdAndFail(session) {

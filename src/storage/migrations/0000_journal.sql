@@ -32,17 +32,20 @@ CREATE TABLE `media_transfers` (
 	`kind` text NOT NULL,
 	`word_id` text,
 	`direction` text NOT NULL,
-	PRIMARY KEY(`profile_id`, `media_id`),
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`rejection_code` text,
+	PRIMARY KEY(`media_id`, `profile_id`),
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `media_transfers_by_word` ON `media_transfers` (`word_id`);--> statement-breakpoint
+CREATE INDEX `media_uploads_by_word` ON `media_transfers` (`word_id`) WHERE direction = 'upload';--> statement-breakpoint
 CREATE TABLE `members` (
 	`id` text NOT NULL,
 	`profile_id` text NOT NULL,
 	`display_name` text NOT NULL,
 	`role` text NOT NULL,
 	`status` text NOT NULL,
+	`invite_expires_at` integer,
 	PRIMARY KEY(`profile_id`, `id`),
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -57,10 +60,17 @@ CREATE TABLE `outbox` (
 	`updated_at` integer NOT NULL,
 	`action` text NOT NULL,
 	`rejection_code` text,
+	`is_rejection_dismissed` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_by_word` ON `outbox` (`profile_id`,`word_id`);--> statement-breakpoint
+CREATE TABLE `profile_removals` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`role` text NOT NULL,
+	`author_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -70,7 +80,9 @@ CREATE TABLE `profiles` (
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	`word_count` integer DEFAULT 0 NOT NULL,
-	`role` text DEFAULT 'owner' NOT NULL
+	`role` text DEFAULT 'owner' NOT NULL,
+	`sync_consent` text,
+	`server_updated_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `released_media` (
@@ -79,17 +91,35 @@ CREATE TABLE `released_media` (
 	`released_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `server_media` (
+	`profile_id` text NOT NULL,
+	`media_id` text NOT NULL,
+	PRIMARY KEY(`profile_id`, `media_id`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sync_account` (
+	`author_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`reported_subscription` text,
+	`is_phone_review_needed` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `synced_profiles` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`author_id` text,
 	`cursor` text,
 	`stop_reason` text,
 	`max_word_count` integer,
+	`uploaded_word_id` text,
+	`is_restoring` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `tombstones` (
-	`id` text PRIMARY KEY NOT NULL
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text,
+	`entity` text
 );
 --> statement-breakpoint
 CREATE TABLE `versions` (
@@ -106,6 +136,7 @@ CREATE TABLE `versions` (
 	`author_name` text NOT NULL,
 	`child_form_key` text NOT NULL,
 	`audio_media_id` text,
+	`server_updated_at` integer,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -122,6 +153,7 @@ CREATE TABLE `words` (
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted_at` integer,
+	`server_updated_at` integer,
 	`has_conflict` integer DEFAULT false NOT NULL,
 	`normalized_key` text NOT NULL,
 	`meaning_key` text NOT NULL,

@@ -1,0 +1,124 @@
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
+
+import { getRecordedVersionId, type LocalChange } from '@/domain/changes';
+import { listMediaReferences, type MediaReference } from '@/domain/media';
+
+import { insertRows, isAmong } from '../database/bulk';
+import type { Session } from '../database/Database';
+import type { Journal } from '../Journal';
+import { hasMediaFile } from '../mediaFiles';
+import { createRecordChanges, enqueueWork } from '../outbox';
+import { purgeRecords } from '../purge';
+import { storeRecords, versionColumns, wordColumns, type WordRecords } from '../records';
+import { historyEvents, outbox, tombstones, versions, words } from '../schema';
+import { copyUnderNewIds } from './reassignIds';
+
+interface PurgedIds {
+  wordIds: string[];
+  versionIds: string[];
+}
+
+/** Returns the versions that the purge would take before the server ever held their content. */
+async function selectUnsentRecords(
+  session: Session,
+  { wordIds, versionIds }: PurgedIds,
+  pendingChanges: LocalChange[],
+): Promise<WordRecords> {
+  const unsentVersionIds = pendingChanges.flatMap((change) => getRecordedVersionId(change) ?? []);
+  const unsentVersions = await session
+    .select(versionColumns)
+    .from(versions)
+    .innerJoin(words, eq(words.id, versions.wordId))
+    .where(
+      and(
+        isAmong(versions.id, unsentVersionIds),
+        or(isAmong(versions.id, versionIds), isAmong(versions.wordId, wordIds)),
+        isNull(versions.deletedAt),
+        isNull(words.deletedAt),
+      ),
+    );
+  const parentIds = unsentVersions.map(({ wordId }) => wordId);
+  const keptVersionIds = unsentVersions.map(({ id }) => id);
+  const pendingIds = pendingChanges.map(({ recordId }) => recordId);
+  return {
+    versions: unsentVersions,
+    words: await session
+      .select(wordColumns)
+      .from(words)
+      .where(and(isAmong(words.id, parentIds), isAmong(words.id, wordIds))),
+    historyEvents: await session
+      .select()
+      .from(historyEvents)
+      .where(
+        and(
+          isAmong(historyEvents.id, pendingIds),
+          isAmong(historyEvents.versionId, keptVersionIds),
+        ),
+      ),
+  };
+}
+
+/** The server has deleted the purged files, so one that never reached this device is gone. */
+async function dropMissingFiles(journal: Journal, records: WordRecords): Promise<WordRecords> {
+  const missingIds = new Set<string | null>();
+  for (const reference of listMediaReferences(records)) {
+    if (!(await hasMediaFile(journal, reference))) missingIds.add(reference.mediaId);
+  }
+  const keepId = (mediaId: string | null): string | null =>
+    missingIds.has(mediaId) ? null : mediaId;
+  return {
+    words: records.words.map((word) => ({ ...word, photoMediaId: keepId(word.photoMediaId) })),
+    versions: records.versions,
+    historyEvents: records.historyEvents.map((event) => ({
+      ...event,
+      oldMediaId: keepId(event.oldMediaId),
+    })),
+  };
+}
+
+/**
+ * Applies the server's tombstones and returns the files that the removed rows named. An unsent
+ * version or recording is re-created under a new id, with its word if that was purged too.
+ */
+export async function applyRemotePurge(
+  journal: Journal,
+  session: Session,
+  profileId: string,
+  purgedIds: PurgedIds,
+  pendingChanges: LocalChange[],
+): Promise<MediaReference[]> {
+  const { wordIds, versionIds } = purgedIds;
+  const unsentRecords = await selectUnsentRecords(session, purgedIds, pendingChanges);
+  const releasedReferences = await purgeRecords(session, profileId, purgedIds);
+  await session
+    .delete(outbox)
+    .where(
+      and(
+        eq(outbox.profileId, profileId),
+        or(
+          isAmong(outbox.wordId, wordIds),
+          isAmong(outbox.recordId, versionIds),
+          isAmong(sql`action ->> '$.fields.versionId'`, versionIds),
+        ),
+      ),
+    );
+  const tombstoneRows = [
+    ...wordIds.map((id) => ({ id, profileId, entity: 'word' as const })),
+    ...versionIds.map((id) => ({ id, profileId, entity: 'version' as const })),
+  ];
+  await insertRows(session, tombstones, tombstoneRows, 'update');
+
+  if (unsentRecords.versions.length > 0) {
+    const records = copyUnderNewIds(
+      journal,
+      await dropMissingFiles(journal, unsentRecords),
+      profileId,
+    );
+    await storeRecords(session, records);
+    await enqueueWork(journal, session, profileId, () => ({
+      changes: createRecordChanges(records),
+      media: listMediaReferences(records),
+    }));
+  }
+  return releasedReferences;
+}

@@ -1,0 +1,140 @@
+import type { IdentifiedChange } from '@/domain/changes';
+import {
+  countUploadWords,
+  finishFullUpload,
+  listTombstoneChanges,
+  readUploadBatch,
+  storeUploadOutcome,
+  type UploadBatch,
+} from '@/storage/sync/fullUpload';
+import { listSendableChanges, storePushOutcome, type PushOutcome } from '@/storage/sync/pushQueue';
+
+import { sendRequest, type Schemas } from './api';
+import { prefetch } from './prefetch';
+import type { SyncContext } from './SyncContext';
+import type { ProfileSession } from './syncState';
+
+const MAX_PUSH_CHANGE_COUNT = 2000;
+const MAX_PUSH_BYTE_COUNT = 4 * 1024 * 1024;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+const UPLOAD_BATCH_WORD_COUNT = 200;
+
+interface PushTarget {
+  cursor: string | null;
+  mode: 'normal' | 'restore';
+}
+
+function toApiChange({
+  id,
+  entity,
+  recordId,
+  updatedAt,
+  action,
+}: IdentifiedChange): Schemas['Change'] {
+  const change = { id, entity, recordId, updatedAt, ...action };
+  // The server stamps an entry that names no author with the caller's id.
+  if ('fields' in change && change.fields.authorId === null) {
+    change.fields = { ...change.fields, authorId: undefined };
+  }
+  return change as Schemas['Change'];
+}
+
+/** Sends `changes` in order, in as many requests as the server's limits require. */
+async function sendChanges(
+  context: SyncContext,
+  session: ProfileSession,
+  changes: IdentifiedChange[],
+  { cursor, mode }: PushTarget,
+): Promise<PushOutcome> {
+  if (changes.length === 0) return { changes, results: [], cursor };
+  const body = {
+    profileId: session.profile.profileId,
+    cursor: cursor ?? undefined,
+    mode,
+    displayName: context.journal.preferences.getState().authorName || undefined,
+    changes: changes.map(toApiChange),
+  };
+  const json = JSON.stringify(body);
+  const isTooLarge =
+    changes.length > MAX_PUSH_CHANGE_COUNT ||
+    json.length * MAX_BYTES_PER_CODE_UNIT > MAX_PUSH_BYTE_COUNT;
+  if (isTooLarge && changes.length > 1) {
+    const splitIndex = Math.ceil(changes.length / 2);
+    const head = await sendChanges(context, session, changes.slice(0, splitIndex), {
+      cursor,
+      mode,
+    });
+    const target = { cursor: head.cursor, mode };
+    const tail = await sendChanges(context, session, changes.slice(splitIndex), target);
+    return { changes, results: [...head.results, ...tail.results], cursor: tail.cursor };
+  }
+  const { data } = await sendRequest(
+    context,
+    session.token,
+    (client) => client.POST('/sync/push', { body, bodySerializer: () => json }),
+    json.length,
+  );
+  return { changes, results: data.results, cursor: data.cursor ?? cursor };
+}
+
+/**
+ * Sends a snapshot of every record, resuming after `uploadedWordId`, and returns the cursor. It
+ * bypasses the outbox, which would otherwise hold a second copy of the journal.
+ */
+export async function uploadAllRecords(
+  context: SyncContext,
+  session: ProfileSession,
+  uploadedWordId: string,
+): Promise<string | null> {
+  const { journal } = context;
+  const { profileId, role, isRestoring } = session.profile;
+  const mode = isRestoring ? 'restore' : 'normal';
+  const readBatch = (afterWordId: string): Promise<UploadBatch> =>
+    readUploadBatch(journal, profileId, {
+      afterWordId,
+      maxWordCount: UPLOAD_BATCH_WORD_COUNT,
+      hasProfileRecord: role === 'owner' && afterWordId === '',
+    });
+
+  const counts = await countUploadWords(journal, profileId, uploadedWordId);
+  let { cursor } = session.profile;
+  let batch: UploadBatch | null = await readBatch(uploadedWordId);
+  while (batch && batch.changes.length > 0) {
+    context.reportProgress({ step: 'upload', ...counts });
+    const request = prefetch(sendChanges(context, session, batch.changes, { cursor, mode }));
+    const nextBatch: UploadBatch | null = batch.lastWordId
+      ? await readBatch(batch.lastWordId)
+      : null;
+    const outcome = await request;
+    await storeUploadOutcome(journal, profileId, batch, outcome);
+    counts.completedCount = Math.min(counts.completedCount + batch.wordCount, counts.totalCount);
+    cursor = outcome.cursor;
+    batch = nextBatch;
+  }
+  if (role === 'owner') {
+    // Without the tombstones, a phone that has been away could bring purged words back.
+    const purges = await listTombstoneChanges(journal, profileId);
+    await sendChanges(context, session, purges, { cursor: null, mode: 'restore' });
+  }
+  await finishFullUpload(journal, profileId);
+  return cursor;
+}
+
+/** Sends the outbox, oldest change first, and returns the cursor. */
+export async function pushOutbox(
+  context: SyncContext,
+  session: ProfileSession,
+  initialCursor: string | null,
+): Promise<string | null> {
+  const { journal } = context;
+  const { profileId } = session.profile;
+  let cursor = initialCursor;
+  for (;;) {
+    const changes = await listSendableChanges(journal, profileId, MAX_PUSH_CHANGE_COUNT);
+    if (changes.length === 0) return cursor;
+    const outcome = await sendChanges(context, session, changes, { cursor, mode: 'normal' });
+    await storePushOutcome(journal, profileId, outcome);
+    cursor = outcome.cursor;
+    if (changes.length < MAX_PUSH_CHANGE_COUNT) return cursor;
+  }
+}
