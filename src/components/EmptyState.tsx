@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Logo } from './Logo';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface Props {
   /** Without it the logo is shown. */
@@ -18,6 +20,7 @@ interface Props {
 
 export function EmptyState({ icon, title, message, children }: Props): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
       {icon ? (
@@ -25,7 +28,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
           <Icon name={icon} size={36} color="textPrimary" />
         </View>
       ) : (
-        <Logo />
+        <Logo size={isShortWindow ? 72 : undefined} />
       )}
       <AppText role="heading" variant="childMedium" isCentered style={styles.title}>
         {title}

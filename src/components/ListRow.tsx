@@ -99,6 +99,8 @@ interface SwitchRowProps extends ContentProps {
 
 export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  // react-native-web takes the colour of the on position from `activeThumbColor`.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <View style={[styles.row, styles.switchRow]}>
       <RowContent {...content} />
@@ -109,7 +111,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
           onValueChange={onChange}
           disabled={isDisabled}
           hitSlop={spacing.medium}
-          thumbColor={colors.onFill}
+          {...thumbColors}
           trackColor={{ true: colors.switchColor, false: colors.inactiveColor }}
         />
       </View>

@@ -9,7 +9,9 @@ import { AppText } from './AppText';
 import { useCloseRoute } from './navigation';
 import { RoundButton } from './RoundButton';
 
-const TITLE_SCROLL_OFFSET = 36;
+const TITLE_SCROLL_OFFSET = 28;
+// A longer title, such as a full name, would fill a small phone at the large size.
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 export interface ScreenFrameProps {
   /** The large title. It moves into the header once it has scrolled away. */
@@ -44,12 +46,16 @@ export function ScreenFrame(props: Props): ReactNode {
   const closeRoute = useCloseRoute();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const hasHeader = !isTab || Boolean(title || actions);
   const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = Math.max(insets.bottom, spacing.large) + (isTab ? sizes.tabBar : 0);
 
   const heading = title !== undefined && (
     <View style={styles.heading}>
-      <AppText role="heading" variant="largeTitle">
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+      >
         {title}
       </AppText>
       {subtitle ? (
@@ -71,7 +77,9 @@ export function ScreenFrame(props: Props): ReactNode {
         },
       ]}
     >
-      <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
+      <View
+        style={[styles.header, isScrolled && styles.scrolledHeader, !hasHeader && styles.hidden]}
+      >
         <View style={styles.headerRow}>
           <View style={styles.headerSide}>
             {!isTab && (
@@ -110,6 +118,7 @@ export function ScreenFrame(props: Props): ReactNode {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1 },
   header: { zIndex: 1, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: 'transparent' },
+  hidden: { display: 'none' },
   scrolledHeader: { borderColor: colors.dividerColor },
   headerRow: {
     ...contentColumn,

@@ -18,7 +18,9 @@ const DISK_FULL_PATTERN =
 
 export function isDiskFullError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  return DISK_FULL_PATTERN.test(`${error.name} ${error.message}`) || isDiskFullError(error.cause);
+  // Only the root cause counts: a failed query's own message quotes the user's text.
+  if (error.cause instanceof Error) return isDiskFullError(error.cause);
+  return DISK_FULL_PATTERN.test(`${error.name} ${error.message}`);
 }
 
 /** Returns what happened and what to do. `fallback` describes a failure with no known cause. */

@@ -12,7 +12,7 @@ import { useIsSequencePlaying, usePlayback } from './usePlayback';
 // The first page only has to fill the screen. Later ones are larger, since a write rereads each.
 const LATER_PAGE_SIZE = 200;
 
-export const PLAY_ALL_SEQUENCE_ID = 'playAll';
+const PLAY_ALL_SEQUENCE_ID = 'playAll';
 
 export type WordFilter = Pick<WordQuery, 'profileId' | 'sort' | 'search'>;
 
@@ -52,6 +52,10 @@ export function useWordList(filter: WordFilter): WordList {
   };
 }
 
+export function useIsPlayingAll(): boolean {
+  return useIsSequencePlaying(PLAY_ALL_SEQUENCE_ID);
+}
+
 interface PlayAll {
   isPlaying: boolean;
   /** Plays the recordings of all words that match the filter. False when there are none. */
@@ -74,7 +78,7 @@ export function usePlayAll(filter: WordFilter): PlayAll {
     return items.length > 0;
   });
   return {
-    isPlaying: useIsSequencePlaying(PLAY_ALL_SEQUENCE_ID),
+    isPlaying: useIsPlayingAll(),
     play: mutateAsync,
     stop: playback.stop,
   };

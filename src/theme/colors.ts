@@ -3,6 +3,8 @@ import type { ProfileColor } from '@/domain/types';
 export const lightColors = {
   screenBackground: '#FFFFFF',
   groupedBackground: '#F2F2F7',
+  /** Behind a form's cards. In the dark it is lifted off the screen beneath it. */
+  formBackground: '#F2F2F7',
   cardBackground: '#FFFFFF',
   inputBackground: '#EFEFF2',
   floatingBackground: '#FFFFFF',
@@ -16,6 +18,8 @@ export const lightColors = {
   textPrimary: '#111114',
   textMuted: '#66666C',
   dividerColor: '#DADADF',
+  /** Outlines a sheet where the backdrop cannot darken the screen. */
+  sheetEdgeColor: 'transparent',
   /** Unplayed bars and chevrons. Its contrast is too low for text. */
   inactiveColor: '#C4C4CA',
   primaryColor: '#0066D6',
@@ -38,6 +42,7 @@ export const darkColors: ThemeColors = {
   ...lightColors,
   screenBackground: '#000000',
   groupedBackground: '#000000',
+  formBackground: '#0E0E10',
   cardBackground: '#1C1C1E',
   inputBackground: '#28282B',
   floatingBackground: '#28282B',
@@ -46,10 +51,11 @@ export const darkColors: ThemeColors = {
   memoryBackground: '#332A08',
   noticeBackground: '#13253A',
   errorBackground: '#3A1513',
-  backdrop: 'rgba(40, 40, 44, 0.6)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
   textPrimary: '#FFFFFF',
   textMuted: '#A1A1A8',
   dividerColor: '#38383B',
+  sheetEdgeColor: '#38383B',
   inactiveColor: '#5C5C61',
   primaryColor: '#4DA3FF',
   errorColor: '#FF6961',

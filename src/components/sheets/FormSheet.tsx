@@ -102,7 +102,7 @@ export function FormSheet({
 }
 
 const useStyles = createStyles((colors) => ({
-  nativeSheet: { flex: 1, backgroundColor: colors.groupedBackground },
+  nativeSheet: { flex: 1, backgroundColor: colors.formBackground },
   error: { ...contentColumn, paddingHorizontal: spacing.large, paddingBottom: spacing.medium },
   fixedContent: { ...contentColumn, flex: 1 },
   footer: {

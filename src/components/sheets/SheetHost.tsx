@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import {
   createContext,
   use,
@@ -77,7 +78,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     if (Platform.OS !== 'ios' && request?.phase === 'hidden') request.finish();
   }, [request]);
 
-  const dismissSheet = (): void => closeRef.current?.();
+  const dismissSheet = useCallback(() => closeRef.current?.(), []);
+
+  // A link or a notification can change the route beneath an open sheet.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', dismissSheet), [navigation, dismissSheet]);
 
   return (
     <SheetContext value={showSheet}>

@@ -22,7 +22,6 @@ interface Props {
   label: string;
   /** Slides the panel out when it becomes false, then calls `onHidden`. */
   isOpen?: boolean;
-  /** A full-height panel has a grouped background. */
   isFullHeight?: boolean;
   /** Limits dragging to the header, for content that scrolls. */
   isContentScrollable: boolean;
@@ -127,8 +126,9 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
+    boxShadow: `0 0 0 1px ${colors.sheetEdgeColor}`,
   },
-  fullHeightPanel: { flex: 1, backgroundColor: colors.groupedBackground },
+  fullHeightPanel: { flex: 1, backgroundColor: colors.formBackground },
   header: { zIndex: 1 },
   content: { flexShrink: 1 },
   fullHeightContent: { flex: 1 },

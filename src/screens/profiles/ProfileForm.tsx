@@ -103,7 +103,7 @@ export function ProfileForm({ title, initialValues, onSave, onDelete }: Props): 
           render={({ field }) => <ColorField value={field.value} onChange={field.onChange} />}
         />
       </ListGroup>
-      <ListGroup footer="With a birth date, each word shows how old they were.">
+      <ListGroup footer="Lets each word show how old they were.">
         <Controller
           control={control}
           name="birthDate"

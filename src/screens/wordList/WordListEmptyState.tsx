@@ -4,8 +4,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { isolateText } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
 
-export function WordListEmptyState({ profile }: { profile: ProfileSummary }): ReactNode {
-  if (profile.wordCount > 0) {
+interface Props {
+  profile: ProfileSummary;
+  isSearching: boolean;
+}
+
+export function WordListEmptyState({ profile, isSearching }: Props): ReactNode {
+  if (isSearching) {
     return (
       <EmptyState
         icon="search"
@@ -14,6 +19,8 @@ export function WordListEmptyState({ profile }: { profile: ProfileSummary }): Re
       />
     );
   }
+  // The count has arrived before the rows.
+  if (profile.wordCount > 0) return null;
   if (profile.isReadOnly) {
     return <EmptyState title="Nothing to hear" message="This copy has no words in it." />;
   }

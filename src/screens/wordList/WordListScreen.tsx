@@ -16,8 +16,8 @@ import { useToday } from '@/hooks/useToday';
 import { useWordList } from '@/hooks/useWordList';
 
 import { MemoryBanner } from '../memories/MemoryBanner';
+import { ActiveRowScroller } from './ActiveRowScroller';
 import { DraftsBanner } from './DraftsBanner';
-import { PlayAllScroller } from './PlayAllScroller';
 import { WordListEmptyState } from './WordListEmptyState';
 import { MoreButton, SortButton } from './WordListMenus';
 import { WordListToolbar } from './WordListToolbar';
@@ -74,7 +74,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
               {profile.isReadOnly && <ReadOnlyNotice />}
               {search === '' && <DraftsBanner profile={profile} />}
               {search === '' && <MemoryBanner profileId={profile.id} />}
-              <PlayAllScroller wordList={wordList} listRef={listRef} />
+              <ActiveRowScroller wordList={wordList} listRef={listRef} />
             </>
           }
           listRef={listRef}
@@ -86,7 +86,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
             onEndReachedThreshold: 2,
             ListEmptyComponent: (
               <QueryState query={wordList}>
-                {() => <WordListEmptyState profile={profile} />}
+                {() => <WordListEmptyState profile={profile} isSearching={search !== ''} />}
               </QueryState>
             ),
           }}
