@@ -1,11 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { failDatabaseWrites, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../support/pressButton';
 
 test('first launch and a new profile', async ({ page }) => {
   await openApp(page);

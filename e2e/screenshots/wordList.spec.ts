@@ -1,17 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { loadSampleFamily, runSql } from '../support/journal';
+import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../support/pressButton';
 
 async function openWordList(page: Page) {
   await openApp(page);
   const family = await loadSampleFamily(page);
   await pressButton(page, /^Mila/);
-  await expect(page.getByRole('button', { name: 'Play pasketti' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Play hippo-pommus' })).toBeVisible();
   return family;
 }
 
@@ -19,9 +17,9 @@ test('browsing and playing', async ({ page }) => {
   await openWordList(page);
   await captureScreen(page, 'word-list');
 
-  await pressButton(page, 'Play pasketti');
+  await pressButton(page, 'Play hippo-pommus');
   await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
-  await pressButton(page, 'Pause pasketti');
+  await pressButton(page, 'Pause hippo-pommus');
   await captureScreen(page, 'word-list-playing');
 
   await page.mouse.wheel(0, 300);
@@ -82,3 +80,18 @@ test('a deleted profile', async ({ page }) => {
   await expect(page.getByText('This journal isn’t here any more')).toBeVisible();
   await captureScreen(page, 'word-list-not-found');
 });
+
+for (const [state, behavior, role, name] of [
+  ['loading', 'neverSettle', 'progressbar', 'Loading'],
+  ['error', 'reject', 'button', 'Try again'],
+] as const) {
+  test(`the ${state} state`, async ({ page }) => {
+    await openApp(page);
+    await loadSampleFamily(page);
+    await expect(page.getByRole('button', { name: /^Otto.*3 words/ })).toBeVisible();
+    await breakJournalReads(page, behavior);
+    await pressButton(page, /^Mila/);
+    await expect(page.getByRole(role, { name })).toBeVisible();
+    await captureScreen(page, `word-list-${state}`);
+  });
+}

@@ -6,6 +6,10 @@ import { ApplicationProvider } from '@/bootstrap/ApplicationProvider';
 import { useApplication } from '@/hooks/useApplication';
 
 import { createTestServices, type TestServices } from './createTestServices';
+import { createMemoryDatabase } from './sqlJsConnection';
+
+// Compiling SQLite takes real time, which a wait on the router's fake timers does not allow for.
+beforeAll(() => createMemoryDatabase().open());
 
 /** Renders the real routes. To start with data, open a test journal on `services` first. */
 export function renderApp({

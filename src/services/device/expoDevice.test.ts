@@ -1,0 +1,13 @@
+import { Appearance } from 'react-native';
+
+import { expoDevice } from './expoDevice';
+
+test.each([
+  ['light', 'light'],
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the %s appearance sets the native colour scheme to %s', (appearance, colorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  expoDevice.setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(colorScheme);
+});
