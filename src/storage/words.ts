@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { LocalChange } from '@/domain/changes';
 import {
   createWordWithVersionSchema,
   wordInputSchema,
@@ -8,7 +9,7 @@ import {
 } from '@/domain/inputSchemas';
 import { MAX_MEANING_LENGTH } from '@/domain/limits';
 import { pickChangedFields } from '@/domain/pickChangedFields';
-import type { Word } from '@/domain/types';
+import type { HistoryEvent, Word } from '@/domain/types';
 
 import type { Session } from './database/Database';
 import { buildHistoryEvent, type HistoryEventContent } from './history';
@@ -74,6 +75,26 @@ function describeWordEdit(word: Word, editedWord: Word): HistoryEventContent[] {
   return contents;
 }
 
+export interface WordEdit {
+  editedWord: Word;
+  historyEvents: HistoryEvent[];
+  change: LocalChange;
+}
+
+/** Returns the records of an edit. `fields` holds only validated values that differ. */
+export function buildWordEdit(
+  journal: Journal,
+  word: Word,
+  fields: Partial<Pick<Word, keyof WordInput>>,
+): WordEdit {
+  const editedWord = { ...word, ...fields, updatedAt: getNextUpdatedAt(journal, word) };
+  const historyEvents = describeWordEdit(word, editedWord).map((content) =>
+    buildHistoryEvent(journal, word, content),
+  );
+  const change = createUpsertChange('word', editedWord, word.id, fields);
+  return { editedWord, historyEvents, change };
+}
+
 export async function editWord(
   journal: Journal,
   session: Session,
@@ -84,14 +105,11 @@ export async function editWord(
   const fields = pickChangedFields(word, { ...values, meaning: meaning === '' ? null : meaning });
   if (Object.keys(fields).length === 0) return;
 
-  const editedWord = { ...word, ...fields, updatedAt: getNextUpdatedAt(journal, word) };
-  const historyEvents = describeWordEdit(word, editedWord).map((content) =>
-    buildHistoryEvent(journal, word, content),
-  );
+  const { editedWord, historyEvents, change } = buildWordEdit(journal, word, fields);
   await applyWordChanges(journal, session, word.profileId, {
     created: { historyEvents },
     updated: { words: [editedWord] },
-    edits: [createUpsertChange('word', editedWord, word.id, fields)],
+    edits: [change],
   });
 }
 

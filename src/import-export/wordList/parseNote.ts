@@ -1,0 +1,92 @@
+import { listColumns } from './columns';
+import { findDateText, isCompleteDate } from './dateText';
+import { assertRowCount, MAX_SCANNED_ROW_COUNT } from './limits';
+import type { ColumnRole, WordList, WordListRow } from './types';
+
+// No longer line can be imported, and skipping it bounds the time of the patterns below.
+const MAX_LINE_LENGTH = 1000;
+
+const BULLET = /^(?:(?:[-*+] ?)?\[[ x]?\]|[-–—*+•◦▪‣·☐☑✓✔●○]\ufe0f?|\d{1,5}[.)](?!\d))\s?/iu;
+const SEPARATOR = / ?(?:[-=]+>|=+|[→⇒➡]\ufe0f?|[–—：＝]) ?| -+ |- |: |\t| (?:means|meaning) /i;
+const WEAK_SEPARATOR = /[,;] ?| \/ /;
+const QUOTED_FORM = /^(["“].+?["”]) (?:for|is) (.+)$/;
+const PARENTHESIZED_SUFFIX = /^(.+?) ?\(([^()]*)\)$/;
+const WRAPPING_QUOTES = /^["“„‘«]([^"“”]*)["”“’»]$/;
+const EDGE_PUNCTUATION = /^[-–—:,;=\s]+|[-–—:,;=\s]+$/g;
+const HORIZONTAL_RULE = /^[-–—=_*]+$/;
+
+const NOTE_ROLES: ColumnRole[] = ['childForm', 'correctWord', 'heardOn', 'meaning'];
+
+/** True for a line that starts with a bullet or joins two parts, as in "nana = banana". */
+export function isNoteLine(line: string): boolean {
+  return BULLET.test(line) || SEPARATOR.test(line);
+}
+
+/** True for text that names a list, such as "Mila's first words". */
+export function isListTitle(text: string): boolean {
+  return /^#|^sep=$|\bwords\b|^word$|\b(?:list|dictionary|vocabulary)$|isms$/i.test(text);
+}
+
+function splitParts(text: string): string[] {
+  // A separator inside parentheses belongs to the remark.
+  const [, head, remark] = PARENTHESIZED_SUFFIX.exec(text) ?? [];
+  if (head !== undefined && remark !== undefined) return [...splitParts(head), remark];
+  const parts = QUOTED_FORM.exec(text)?.slice(1) ?? text.split(SEPARATOR);
+  const lastPart = parts.pop() ?? '';
+  const isQuoted = WRAPPING_QUOTES.test(lastPart);
+  return [...parts, ...(isQuoted ? [lastPart] : lastPart.split(WEAK_SEPARATOR))];
+}
+
+/** Returns the line's text parts, without its bullet and its date. */
+function splitLine(line: string): { parts: string[]; dateText: string } {
+  if (line.length > MAX_LINE_LENGTH) return { parts: [line], dateText: '' };
+  let dateText = findDateText(line) ?? '';
+  let text = line;
+  const [before = '', after = ''] = dateText ? line.split(dateText) : [];
+  // A date in the middle of a sentence is part of that sentence.
+  if (/\p{L} $/u.test(before) && /^ \p{L}/u.test(after)) dateText = '';
+  if (dateText) text = line.replace(dateText, '').replace(/\(\)|\[\]/, '');
+  const parts = splitParts(text.trim().replace(BULLET, '').replace(EDGE_PUNCTUATION, ''))
+    .map((part) => part.replace(EDGE_PUNCTUATION, '').replace(WRAPPING_QUOTES, '$1').trim())
+    .filter(Boolean);
+  return { parts, dateText };
+}
+
+/** Reads free text with one word a line, such as "- nana = banana (at breakfast) 2025-01-11". */
+export function parseNote(text: string): WordList {
+  const lines: { rowNumber: number; line: string }[] = [];
+  text.split('\n').forEach((rawLine, index) => {
+    const line = rawLine.trim();
+    if (!line || HORIZONTAL_RULE.test(line)) return;
+    assertRowCount(lines.push({ rowNumber: index + 1, line }), MAX_SCANNED_ROW_COUNT);
+  });
+  const hasBullets = lines.length > 1 && lines.slice(1, 3).every(({ line }) => BULLET.test(line));
+
+  const rows: WordListRow[] = [];
+  const titles: string[] = [];
+  let sectionDateText = '';
+  for (const { rowNumber, line } of lines) {
+    const { parts, dateText } = splitLine(line.replace(/^#+ /, '').replace(/ {2,}/g, ' '));
+    const isLeadingTitle =
+      rows.length === 0 &&
+      parts.length === 1 &&
+      !BULLET.test(line) &&
+      (hasBullets || isListTitle(line));
+    if (parts.length === 0 && isCompleteDate(dateText)) {
+      sectionDateText = dateText;
+    } else if (parts.length === 0 || isLeadingTitle || /^#+ |:$/.test(line)) {
+      titles.push(line);
+      sectionDateText = '';
+    } else {
+      // A single word fills both sides, so that swapping them changes nothing.
+      const [left = '', right = left, ...remarks] = parts;
+      rows.push({
+        rowNumber,
+        cells: [left, right, dateText || sectionDateText, remarks.join(', ')],
+      });
+    }
+  }
+  if (rows.every(({ cells }) => cells[0] === cells[1]))
+    rows.forEach(({ cells }) => (cells[0] = ''));
+  return { rows, columns: listColumns(rows, NOTE_ROLES), titles };
+}
