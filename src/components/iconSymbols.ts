@@ -7,6 +7,7 @@ export const iconSymbols = {
   addMember: ['person.badge.plus', 'person_add'],
   appearance: ['circle.lefthalf.filled', 'contrast'],
   archive: ['archivebox', 'inventory_2'],
+  arrowRight: ['arrow.right', 'arrow_forward'],
   attach: ['paperclip', 'attach_file'],
   back: ['chevron.left', 'arrow_back_ios_new'],
   bell: ['bell', 'notifications'],

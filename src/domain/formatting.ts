@@ -75,6 +75,8 @@ export interface DateFormatter {
   formatFullDate(date: CalendarDate): string;
   /** `9 Jan` in the current year, otherwise the full date. */
   formatShortDate(date: CalendarDate): string;
+  /** `Jan 2027`. */
+  formatMonth(date: CalendarDate): string;
   /** `Today`, `Yesterday`, or the short date. */
   formatRelativeDate(date: CalendarDate): string;
   /** `Today, 18:02`. */
@@ -99,6 +101,7 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     new Intl.DateTimeFormat(locale, { ...fields, timeZone: 'UTC' });
   const fullFormat = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const shortFormat = createFormat({ day: 'numeric', month: 'short' });
+  const monthFormat = createFormat({ month: 'short', year: 'numeric' });
   const timeFormat = createFormat({ hour: 'numeric', minute: '2-digit', hourCycle });
   const yesterday = addDays(today, -1);
 
@@ -117,6 +120,7 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
   return {
     formatFullDate,
     formatShortDate,
+    formatMonth: (date) => monthFormat.format(Date.parse(date)),
     formatRelativeDate,
     formatTimeOfDay,
     formatTimestamp: (timestamp) =>

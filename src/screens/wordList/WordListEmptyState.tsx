@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { isolateText } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
@@ -28,6 +30,12 @@ export function WordListEmptyState({ profile, isSearching }: Props): ReactNode {
     <EmptyState
       title="Catch the first word"
       message={`Tap the red button when ${isolateText(profile.name)} says something you want to keep. You can name it afterwards.`}
-    />
+    >
+      <Button
+        label="Import a list"
+        variant="plain"
+        onPress={() => router.navigate(`/profiles/${profile.id}/import-list`)}
+      />
+    </EmptyState>
   );
 }

@@ -38,6 +38,16 @@ export function MoreButton({ profile }: { profile: ProfileSummary }): ReactNode 
     showActionSheet({
       title: profile.name,
       actions: [
+        {
+          label: 'Growth',
+          icon: 'growth',
+          onPress: () => router.navigate(`/profiles/${profile.id}/growth`),
+        },
+        !profile.isReadOnly && {
+          label: 'Import a list',
+          icon: 'import',
+          onPress: () => router.navigate(`/profiles/${profile.id}/import-list`),
+        },
         !profile.isReadOnly && {
           label: 'Edit profile',
           icon: 'edit',

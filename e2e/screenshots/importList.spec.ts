@@ -1,0 +1,129 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { failDatabaseWrites, loadSampleFamily, runSql } from '../support/journal';
+import { openApp } from '../support/openApp';
+
+const FIXTURE_DIRECTORY = 'test/fixtures/word-lists';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Opens the screen for a child without words or a birth date, on the free tier. */
+async function openImportScreen(page: Page, name = 'Mila') {
+  await openApp(page);
+  await loadSampleFamily(page);
+  await runSql(page, 'delete from words');
+  await runSql(page, `update profiles set birth_date = null, name = '${name}' where name = 'Mila'`);
+  await getButton(page, new RegExp(`^${name}`)).click();
+  await getButton(page, 'Import a list').click();
+  await expect(getButton(page, 'Paste a list')).toBeVisible();
+}
+
+async function chooseFile(page: Page, file: string | { name: string; text: string }) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^Choose a file/).click();
+  await (
+    await fileChooser
+  ).setFiles(
+    typeof file === 'string'
+      ? `${FIXTURE_DIRECTORY}/${file}`
+      : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) },
+  );
+}
+
+test('a note, from typing to the result', async ({ page }) => {
+  await openImportScreen(page);
+  await captureScreen(page, 'import-list-source');
+
+  await chooseFile(page, { name: 'words.xlsx', text: 'PK' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'import-list-workbook');
+
+  await page
+    .getByRole('textbox')
+    .fill(
+      'First words\n\n- nana = banana\n- wawa = water\n- getty = spaghetti\n- sketti = spaghetti\n- uh-oh',
+    );
+  await captureScreen(page, 'import-list-text');
+  await getButton(page, 'Preview the list').click();
+  await page.getByRole('checkbox', { name: /^wawa/ }).click();
+  await expect(getButton(page, 'Import 3 words')).toBeEnabled();
+  await captureScreen(page, 'import-list-preview');
+
+  await getButton(page, /The real word$/).click();
+  await expect(page.getByRole('radio', { name: 'Leave out' })).toBeVisible();
+  await captureScreen(page, 'import-list-column');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Import 3 words').click();
+  await expect(getButton(page, 'See the words')).toBeVisible();
+  await captureScreen(page, 'import-list-result');
+  await getButton(page, 'See the words').click();
+  await expect(page.getByText('sketti', { exact: true })).toBeVisible();
+});
+
+test('questions and a failed import', async ({ page }) => {
+  await openImportScreen(page);
+  await chooseFile(page, 'ambiguous-dates.csv');
+  await page.getByRole('radio', { name: /Day first/ }).click();
+  await captureScreen(page, 'import-list-questions');
+
+  await page.getByRole('radio', { name: /^Today/ }).click();
+  await failDatabaseWrites(page);
+  await getButton(page, 'Import 3 words').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'import-list-failure');
+});
+
+test('the word limit, long text and rows with problems', async ({ page }) => {
+  await openImportScreen(page, 'Maximiliana Wolfeschlegelsteinhausen III');
+  const text = [
+    'Word,Says,Date,Note',
+    'water,wawa,2025-02-14,"Also milk, juice and rain"',
+    'water,wawa,2025-02-14,',
+    'supercalifragilisticexpialidocious,soopacalafwajalisticespialadocious,2025-03-02,',
+    'ماء,مبو,2025-03-04,',
+    'りんご,んご,2025-03-05,',
+    ...['ball', 'cup', 'shoe'].map((word) => `${word},,2025-04-01,`),
+    'moon,moo,last spring,',
+    'duck,guck,2125-04-01,',
+    ',baba,2025-04-01,',
+  ].join('\n');
+  await chooseFile(page, { name: 'words.csv', text });
+  await expect(getButton(page, 'Get Unlimited words')).toBeVisible();
+  await captureScreen(page, 'import-list-limit');
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('checkbox', { name: /^shoe/ })).toBeInViewport();
+  await captureScreen(page, 'import-list-rows');
+
+  await page.getByRole('tab', { name: '3 problems' }).click();
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'import-list-problems');
+});
+
+test('the longest list', async ({ page }) => {
+  await openImportScreen(page);
+  await page.evaluate(() => devControls.billing.grantProducts('unlimitedWords'));
+  const lines = Array.from({ length: 20_000 }, (_, index) => `form ${index} = word ${index}`);
+  await chooseFile(page, { name: 'words.txt', text: lines.join('\n') });
+  await expect(getButton(page, 'Import 20,000 words')).toBeEnabled();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
+
+  // Holds the progress screen by delaying the result until the picture is taken.
+  const release = await page.evaluateHandle(() => {
+    const { database } = devControls.application.journal;
+    const { write } = database;
+    let resolveGate = () => {};
+    const gate = new Promise<void>((resolve) => (resolveGate = resolve));
+    database.write = (operation) => write(operation).finally(() => gate);
+    return resolveGate;
+  });
+  await getButton(page, 'Import 20,000 words').click();
+  await expect(page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
+  await captureScreen(page, 'import-list-progress');
+  await release.evaluate((resolveGate) => resolveGate());
+  await expect(page.getByText('20,000 new words')).toBeVisible({ timeout: 120_000 });
+});
