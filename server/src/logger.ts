@@ -8,7 +8,7 @@ interface ErrorSummary {
 }
 
 /** Omits the message, because database and parser messages quote their input. */
-export function summarizeError(error: unknown): ErrorSummary {
+function summarizeError(error: unknown): ErrorSummary {
   if (!(error instanceof Error)) return { type: typeof error };
   const messageIndex = error.stack?.indexOf(error.message) ?? -1;
   return {

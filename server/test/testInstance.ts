@@ -32,7 +32,7 @@ export interface TestInstanceOptions {
   logDestination?: DestinationStream;
 }
 
-export async function createTestDatabase() {
+async function createTestDatabase() {
   const name = `lellow_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(await findDatabaseUrl(loadEnvironment().DATABASE_URL), name);
   await prepareDatabase(url);

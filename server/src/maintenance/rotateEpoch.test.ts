@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   APPLIED,
+  createAudio,
   createDelete,
   createEdit,
   createProfile,
@@ -138,6 +139,18 @@ describe('a restore push', () => {
       APPLIED,
       SUPERSEDED,
     ]);
+  });
+
+  it('keeps a purged version if another phone replaced its recording meanwhile', async () => {
+    await server.rotateEpoch();
+    await owner.push(createEdit(version, { audio: createAudio() }));
+    expect(await pushRestore(owner, createPurge(version))).toEqual([SUPERSEDED]);
+  });
+
+  it('purges a version whose recording was replaced before the dump', async () => {
+    await owner.push(createEdit(version, { audio: createAudio() }));
+    await server.rotateEpoch();
+    expect(await pushRestore(owner, createPurge(version))).toEqual([APPLIED]);
   });
 
   it('stores a tombstone that the dump lacks', async () => {

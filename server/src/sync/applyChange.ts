@@ -22,6 +22,7 @@ import {
 /** Who pushes, and what they may do. */
 export interface PushPolicy {
   profileId: string;
+  epoch: string;
   now: number;
   author: Author;
   isOwner: boolean;
@@ -98,12 +99,24 @@ function applyToTombstone(records: RecordSet, record: StoredRecord, change: Chan
   return createRejection(isWordPurged ? 'word_purged' : 'version_purged');
 }
 
+/**
+ * A restored dump may predate a deletion, so a restore purges live records too, except for content
+ * that its device never saw. The device purges the versions that it knows before their word.
+ */
+function hasContentSinceRestore(
+  records: RecordSet,
+  record: MergeableRecord,
+  epoch: string,
+): boolean {
+  return record.entity === 'word'
+    ? records.listVersions(record.rootId).length > 0
+    : record.mergeState.audioEditEpoch === epoch;
+}
+
 function applyPurge(records: RecordSet, record: MergeableRecord, policy: PushPolicy): boolean {
   if (!isDeletable(record)) return false;
-  // After a restore, the dump may predate the deletion. A version that remains is one that the
-  // device never saw, since it purges those it knows first.
   const isPurgeable = policy.isRestore
-    ? record.entity === 'version' || records.listVersions(record.rootId).length === 0
+    ? !hasContentSinceRestore(records, record, policy.epoch)
     : record.data.deletedAt !== null;
   if (!policy.isOwner || !isPurgeable) {
     records.markWordChanged(record.rootId);
@@ -118,12 +131,13 @@ function mergeChange(
   records: RecordSet,
   record: MergeableRecord,
   change: ChangeOf<'upsert' | 'snapshot' | 'delete' | 'restore'>,
-  now: number,
+  { now, epoch }: PushPolicy,
 ): boolean {
   const write = createWrite(record, change, now);
   const entries = 'fields' in change ? Object.entries(change.fields) : [];
   const values = Object.fromEntries(entries.filter(([field]) => !UNMERGED_FIELDS.has(field)));
   const holdsValues = mergeFields(record, values, write);
+  if (change.operation === 'upsert' && 'audio' in values) record.mergeState.audioEditEpoch = epoch;
   // A losing change gets a new revision too, so that its device pulls the winner.
   records.markChanged(record);
   if (change.operation === 'upsert' || !isDeletable(record)) return holdsValues;
@@ -166,7 +180,7 @@ function applyToExistingRecord(
   const isApplied =
     change.operation === 'purge'
       ? applyPurge(records, record, policy)
-      : mergeChange(records, record, change, policy.now);
+      : mergeChange(records, record, change, policy);
   return isApplied ? APPLIED : SUPERSEDED;
 }
 

@@ -74,6 +74,7 @@ async function writePush(
 
   const { results, records } = await applyChanges(transaction, changes, {
     profileId: profile.id,
+    epoch: profile.epoch,
     now,
     author: { authorId: getAuthorId(caller), authorName: displayName },
     isOwner: isOwner(caller),

@@ -19,6 +19,8 @@ export interface MergeState {
   clocks?: Record<string, FieldClock>;
   /** What the authors of the current deletion had seen. */
   seen?: SeenIds;
+  /** The profile's epoch when an edit of the version's audio last arrived. */
+  audioEditEpoch?: string;
 }
 
 export interface StoredRecord<Data extends SyncRecord = SyncRecord> {
