@@ -24,6 +24,11 @@ export default function RootRoute(): ReactNode {
         <Stack.Screen name="profiles/[profileId]/edit" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/record" options={BOTTOM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/choose-word" options={FORM_SHEET_OPTIONS} />
+        {/* A drag across the chart selects a month, so only the edge swipes back. */}
+        <Stack.Screen
+          name="profiles/[profileId]/growth"
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="paywall" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="settings/name" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="profiles/[profileId]/words/new" options={FORM_SHEET_OPTIONS} />

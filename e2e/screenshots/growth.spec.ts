@@ -3,20 +3,18 @@ import { expect, test, type Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { pressButton } from '../support/pressButton';
 
 async function openMenu(page: Page) {
   await openApp(page);
-  const family = await loadSampleFamily(page);
-  await page.getByRole('button', { name: /^Mila/ }).click();
-  await page.getByRole('button', { name: 'More', exact: true }).click();
-  return family;
+  await loadSampleFamily(page);
+  await pressButton(page, /^Mila/);
+  await pressButton(page, 'More');
 }
-
-const openGrowth = (page: Page) => page.getByRole('button', { name: 'Growth' }).click();
 
 test('the chart', async ({ page }) => {
   await openMenu(page);
-  await openGrowth(page);
+  await pressButton(page, 'Growth');
   const chart = page.getByRole('slider', { name: 'Words by age' });
   await expect(chart).toBeVisible();
   await captureScreen(page, 'growth');
@@ -39,13 +37,26 @@ test('the chart', async ({ page }) => {
   await captureScreen(page, 'growth-one-month');
 });
 
-test('one word and none', async ({ page }) => {
+test('hundreds of words without a second version', async ({ page }) => {
   await openMenu(page);
-  await openGrowth(page);
+  await pressButton(page, 'Growth');
   await runSql(
     page,
-    `delete from words where correct_word != 'duck' and correct_word != 'hamburger'`,
+    `with recursive numbers(n) as (select 1 union all select n + 1 from numbers where n < 420)
+     insert into words (id, profile_id, correct_word, normalized_key, meaning_key, created_at,
+                        updated_at, first_heard_on)
+     select n, id, n, n, '', 0, 0, date(birth_date, (1020 - n - n * n * n / 280000) || ' days')
+     from numbers, profiles where name = 'Mila'`,
   );
+  await runSql(page, 'update words set version_count = 1');
+  await expect(page.getByText('Words change as they grow')).toBeVisible();
+  await captureScreen(page, 'growth-many-words');
+});
+
+test('one word and none', async ({ page }) => {
+  await openMenu(page);
+  await pressButton(page, 'Growth');
+  await runSql(page, `delete from words where correct_word != 'spaghetti'`);
   await expect(page.getByText('The chart begins with the next word')).toBeVisible();
   await captureScreen(page, 'growth-one-word');
 
@@ -57,7 +68,7 @@ test('one word and none', async ({ page }) => {
 test('a failed read', async ({ page }) => {
   await openMenu(page);
   await breakJournalReads(page, 'reject');
-  await openGrowth(page);
+  await pressButton(page, 'Growth');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'growth-error');
 });

@@ -105,8 +105,7 @@ function settleWordRoles(samples: ColumnSample[], rowCount: number): void {
   const [first, second] = [
     formColumn,
     formColumn && explicitColumn ? undefined : plainColumn,
-    explicitColumn,
-    definitionColumn,
+    explicitColumn ?? definitionColumn,
     ...unknownColumns,
   ].filter(Boolean);
   // A further word column becomes a note, so that its text is not lost.

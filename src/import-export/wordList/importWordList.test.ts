@@ -1,11 +1,16 @@
+import { strFromU8, unzipSync } from 'fflate';
+
 import { DAY_MS } from '@/domain/calendarDate';
 import { listHistory } from '@/storage/history';
 import { getToday } from '@/storage/Journal';
 import { outbox, syncedProfiles } from '@/storage/schema';
 import { getWordDetails, listWords } from '@/storage/wordQueries';
 
+import { exportBytes } from '../../../test/support/archives';
 import {
   addTestProfile,
+  addTestRecording,
+  addTestVersion,
   addTestWord,
   FREE_TIER,
   NO_LIMITS,
@@ -110,6 +115,23 @@ describe.each([
     expect(plan.rowCounts.duplicate).toBe(plan.rows.length);
     expect(await readJournal()).toEqual(expected);
   });
+});
+
+test('an archive’s words.csv gives the same words and versions', async () => {
+  const source = await openProfile();
+  const { journal, profileId } = source;
+  const wordId = await addTestWord(journal, profileId, { meaning: 'Any "noodle",\nreally' });
+  await addTestVersion(journal, wordId, { audio: await addTestRecording(journal) });
+  await addTestWord(journal, profileId, {
+    correctWord: '=1+1',
+    childForm: '-oo',
+    meaning: '@home',
+  });
+  const csvBytes = unzipSync(await exportBytes(journal, profileId))['words.csv']!;
+
+  const { importText, readJournal } = await openProfile();
+  await importText(strFromU8(csvBytes));
+  expect(await readJournal()).toEqual(await source.readJournal());
 });
 
 test('refuses a list with an unanswered question', async () => {

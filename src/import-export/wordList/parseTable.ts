@@ -13,7 +13,7 @@ const SAMPLE_CHARACTER_COUNT = 64 * 1024;
 // A dash that stands for "none", or a cell of the rule under a Markdown table's header.
 const PLACEHOLDER_CELL = /^:?[-–—]+:?$/;
 // Exports, including this app's, put an apostrophe before text that looks like a formula.
-const FORMULA_ESCAPE = /^'(?=[-=+@\t])/;
+const FORMULA_ESCAPE = /^'(?=[-=+@\t＝＋－＠])/;
 
 export interface TableLayout {
   delimiter: string;

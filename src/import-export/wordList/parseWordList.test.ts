@@ -77,6 +77,7 @@ describe('a table', () => {
     ['Word,Real word\nnana,banana', ['nana', 'banana', TODAY, '']],
     ['Real word,Word\nbanana,nana', ['nana', 'banana', TODAY, '']],
     ['Word,Meaning\nup,Wants to be carried now', ['up', 'up', TODAY, 'Wants to be carried now']],
+    ['Real word,Meaning\nagua,Any drink', ['agua', 'agua', TODAY, 'Any drink']],
     ['Word,Age,Category\nball,14,toys', ['ball', 'ball', TODAY, '']],
     ['Word,Category\nball,toys', ['ball', 'ball', TODAY, '']],
     ['Word,Date of birth,Date\nup,2024-01-01,2025-01-11', ['up', 'up', '2025-01-11', '']],

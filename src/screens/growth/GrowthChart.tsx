@@ -10,9 +10,9 @@ import { spacing, useProfilePalette, useTheme } from '@/theme';
 import { buildCurvePath, listCountTicks, listLabelIndexes } from './chartScale';
 
 const PLOT_HEIGHT = 200;
-// Room for the count labels above their grid lines, and for the marker at the edges.
-const PLOT_PADDING = { top: 28, right: 10, bottom: 8 };
-const MONTH_LABEL_WIDTH = 68;
+// Room for the count labels above their grid lines, and for the outermost month labels.
+const PLOT_PADDING = { top: 36, horizontal: 20, bottom: 8 };
+const MONTH_LABEL_SPACING = 64;
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 const countFormat = new Intl.NumberFormat();
@@ -35,21 +35,21 @@ export function GrowthChart(props: Props): ReactNode {
   const { accent } = useProfilePalette(color);
   const gradientId = useId().replace(/\W/g, '');
   const [width, setWidth] = useState(0);
-  const labelWidth =
-    MONTH_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const labelSpacing =
+    MONTH_LABEL_SPACING * Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
 
   const ticks = listCountTicks(points.at(-1)?.totalWordCount ?? 0);
-  const monthWidth = Math.max(1, width - PLOT_PADDING.right) / points.length;
+  const monthWidth = Math.max(1, width - PLOT_PADDING.horizontal * 2) / points.length;
   const baselineY = PLOT_HEIGHT - PLOT_PADDING.bottom;
   // The curve starts from zero, one month before the first point.
-  const getX = (index: number): number => (index + 1) * monthWidth;
+  const getX = (index: number): number => PLOT_PADDING.horizontal + (index + 1) * monthWidth;
   const getY = (count: number): number =>
     baselineY - (count / (ticks.at(-1) || 1)) * (baselineY - PLOT_PADDING.top);
   const coordinates = points.map((point, index) => ({
     x: getX(index),
     y: getY(point.totalWordCount),
   }));
-  const curvePath = buildCurvePath([{ x: 0, y: baselineY }, ...coordinates]);
+  const curvePath = buildCurvePath([{ x: getX(-1), y: baselineY }, ...coordinates]);
   const marker = coordinates[selectedIndex];
 
   function selectIndex(index: number): void {
@@ -57,7 +57,7 @@ export function GrowthChart(props: Props): ReactNode {
   }
 
   function selectTouchedMonth({ nativeEvent }: GestureResponderEvent): void {
-    selectIndex(Math.round(nativeEvent.locationX / monthWidth) - 1);
+    selectIndex(Math.round((nativeEvent.locationX - getX(0)) / monthWidth));
   }
 
   return (
@@ -129,7 +129,7 @@ export function GrowthChart(props: Props): ReactNode {
           ))}
         </View>
         <View style={styles.monthLabels}>
-          {listLabelIndexes(points, Math.max(2, Math.floor(width / labelWidth))).map((index) => (
+          {listLabelIndexes(points, labelSpacing / monthWidth).map((index) => (
             <AppText
               key={index}
               variant="caption"
@@ -137,7 +137,10 @@ export function GrowthChart(props: Props): ReactNode {
               isCentered
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-              style={[styles.label, { width: labelWidth, left: getX(index) - labelWidth / 2 }]}
+              style={[
+                styles.label,
+                { width: labelSpacing * 1.5, left: getX(index) - labelSpacing * 0.75 },
+              ]}
             >
               {points[index] && formatLabel(points[index])}
             </AppText>

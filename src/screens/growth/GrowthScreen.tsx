@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { goBack } from '@/components/navigation';
+import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { isolateText } from '@/domain/formatting';
@@ -32,27 +31,26 @@ function GrowthContent({ profile, points, firstWord, mostChangedWords }: Profile
     <>
       {hasChart && <WordCountCard points={points} color={profile.color} />}
       <FirstWordCard profile={profile} word={firstWord} />
-      {!hasChart && (
-        <Card>
-          <AppText variant="bodyStrong">The chart begins with the next word</AppText>
-          <AppText variant="secondary" color="textMuted">
-            Each word that you save adds to it, month by month.
-          </AppText>
-        </Card>
-      )}
-      {mostChangedWords.length > 0 ? (
+      {mostChangedWords.length > 0 && (
         <ListGroup title="Most changed">
           {mostChangedWords.map((word) => (
             <ChangedWordRow key={word.id} word={word} color={profile.color} />
           ))}
         </ListGroup>
-      ) : (
-        <Card>
-          <AppText variant="bodyStrong">Words change as they grow</AppText>
-          <AppText variant="secondary" color="textMuted">
-            {`When ${isolateText(profile.name)} says a word in a new way, add a version. The words that change most will appear here.`}
-          </AppText>
-        </Card>
+      )}
+      {!hasChart && (
+        <Notice
+          icon="growth"
+          title="The chart begins with the next word"
+          message="Each word that you save adds to it, month by month."
+        />
+      )}
+      {hasChart && mostChangedWords.length === 0 && (
+        <Notice
+          icon="versions"
+          title="Words change as they grow"
+          message={`When ${isolateText(profile.name)} says a word in a new way, add a version. The words that change most will appear here.`}
+        />
       )}
     </>
   );

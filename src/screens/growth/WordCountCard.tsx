@@ -28,7 +28,7 @@ export function WordCountCard({ points, color }: Props): ReactNode {
   const total = formatCount(point.totalWordCount, 'word');
   const details = joinDetails(
     point.age ? formatLongAge(point.age) : formatMonth(point.startsOn),
-    point.newWordCount > 0 && formatCount(point.newWordCount, 'new word'),
+    point.newWordCount > 0 && formatCount(point.newWordCount, 'new', 'new'),
   );
   return (
     <Card style={styles.card}>
@@ -54,4 +54,4 @@ export function WordCountCard({ points, color }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: spacing.medium } });
+const styles = StyleSheet.create({ card: { paddingBottom: spacing.medium, overflow: 'hidden' } });

@@ -16,9 +16,9 @@ function getMonthNumber({ age, startsOn }: GrowthPoint): number {
   return Number(startsOn.slice(0, 4)) * 12 + Number(startsOn.slice(5, 7)) - 1;
 }
 
-/** Returns the indexes of at most `maxLabelCount` points, at round ages or dates. */
-export function listLabelIndexes(points: GrowthPoint[], maxLabelCount: number): number[] {
-  const step = MONTH_STEPS.find((months) => points.length <= months * maxLabelCount) ?? Infinity;
+/** Returns the indexes of points at round ages or dates, at least `minMonthCount` apart. */
+export function listLabelIndexes(points: GrowthPoint[], minMonthCount: number): number[] {
+  const step = MONTH_STEPS.find((months) => months >= minMonthCount) ?? Infinity;
   return points.flatMap((point, index) => (getMonthNumber(point) % step === 0 ? [index] : []));
 }
 

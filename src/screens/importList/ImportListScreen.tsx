@@ -1,18 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { describeError } from '@/components/describeError';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { Screen } from '@/components/Screen';
-import { JournalError } from '@/domain/JournalError';
 import { useProfile } from '@/hooks/useProfiles';
 import type { WordList } from '@/import-export/wordList/types';
 
 import { ImportSteps } from './ImportSteps';
 import { SourceStep, type SourceForm } from './SourceStep';
-
-const READ_ONLY_MESSAGE = describeError(new JournalError('readOnly', 'The profile is read-only'));
 
 export function ImportListScreen({ profileId }: { profileId: string }): ReactNode {
   const profileQuery = useProfile(profileId);
@@ -25,8 +21,8 @@ export function ImportListScreen({ profileId }: { profileId: string }): ReactNod
       {(profile) => {
         if (profile.isReadOnly) {
           return (
-            <Screen>
-              <EmptyState icon="lock" title="Words can’t be added" message={READ_ONLY_MESSAGE} />
+            <Screen title="Import a list">
+              <ReadOnlyNotice />
             </Screen>
           );
         }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { describeError } from '@/components/describeError';
 import { useConfirmSheet } from '@/components/sheets/useConfirmSheet';
+import { showToast } from '@/components/toast';
 import type { ProfileSummary } from '@/domain/views';
 import { useServices } from '@/hooks/useApplication';
 import { useImportWordList, type ImportChoices } from '@/hooks/useWordListImport';
@@ -34,7 +35,7 @@ export function ImportSteps({ profile, list, onBack }: Props): ReactNode {
 
   // Going back from the preview returns to the list's text instead of leaving the screen.
   usePreventRemove(!importList.isSuccess, async () => {
-    if (importList.isPending) return;
+    if (importList.isPending) return showToast('Still adding the words. One moment.');
     const shouldGoBack =
       !hasEdits ||
       (await confirm({

@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { formatCount } from '@/domain/formatting';
+import { formatCount, joinDetails } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
 import {
   useImportPreview,
@@ -25,7 +25,7 @@ import { describeAdditions, quoteText } from './importMessages';
 import { LimitNotice } from './LimitNotice';
 import { PreviewRow } from './PreviewRow';
 
-const TITLE = 'Check the list';
+const TITLE = 'Preview';
 const MAX_QUOTED_TITLE_COUNT = 5;
 
 interface Props {
@@ -94,7 +94,7 @@ function PreviewList(props: Props & { preview: ImportPreview; isOutdated: boolea
         footer={
           reading.entries.some(({ dateText }) => dateText)
             ? undefined
-            : 'This list has no dates, so its words are dated today.'
+            : 'This list has no dates, so its new words are dated today.'
         }
         onChange={(columns) => onChange({ ...choices, columns })}
       />
@@ -125,7 +125,10 @@ function PreviewList(props: Props & { preview: ImportPreview; isOutdated: boolea
   return (
     <ListScreen
       title={TITLE}
-      subtitle={additions || 'Nothing new'}
+      subtitle={joinDetails(
+        additions || 'Nothing new',
+        invalidCount > 0 && formatCount(invalidCount, 'problem'),
+      )}
       header={header}
       list={{
         data: rows,

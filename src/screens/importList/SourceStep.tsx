@@ -84,7 +84,7 @@ export function SourceStep({ profile, form, onRead }: Props): ReactNode {
       <View style={styles.fileSection}>
         <ListGroup
           title="From a spreadsheet"
-          footer="You’ll see every word before anything is saved. Words that are already in the journal aren’t added twice."
+          footer="You’ll see every word before anything is saved, and nothing is added twice."
         >
           <ListRow
             icon="file"

@@ -19,12 +19,14 @@ export interface Database {
 }
 
 // FULL makes a commit survive power loss. Secure delete keeps erased words out of free pages.
+// A bulk import touches index pages at random, and would overflow the default 2 MB page cache.
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = FAST;
+  PRAGMA cache_size = -32768;
 `;
 
 export async function openDatabase(connection: DatabaseConnection): Promise<Database> {
