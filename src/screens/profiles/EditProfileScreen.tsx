@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
-import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { useProfileDeletion } from '@/components/useProfileDeletion';
 import type { ProfileInput } from '@/domain/inputSchemas';
@@ -33,9 +33,16 @@ export function EditProfileScreen({ profileId }: { profileId: string }): ReactNo
       </QueryState>
     );
   }
-  if (openedProfile.isReadOnly) return renderFrame(<ReadOnlyNotice />);
+  if (openedProfile.role !== 'owner') {
+    return renderFrame(
+      <Notice
+        icon="lock"
+        message="Only the person who started this journal can change the profile."
+      />,
+    );
+  }
 
-  const { name, birthDate, color, avatarMediaId, role } = openedProfile;
+  const { name, birthDate, color, avatarMediaId } = openedProfile;
   const initialValues: ProfileInput = { name, birthDate, color, avatarMediaId };
   return (
     <ProfileForm
@@ -45,11 +52,7 @@ export function EditProfileScreen({ profileId }: { profileId: string }): ReactNo
         await updateProfile(pickChangedFields(initialValues, values));
         return true;
       }}
-      onDelete={
-        role === 'owner'
-          ? (onDeleted) => void confirmDeletion(profileQuery.data ?? openedProfile, onDeleted)
-          : undefined
-      }
+      onDelete={(onDeleted) => void confirmDeletion(profileQuery.data ?? openedProfile, onDeleted)}
     />
   );
 }

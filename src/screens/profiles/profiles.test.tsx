@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getMediaByteCount } from '@/storage/mediaFiles';
 import { getProfile, listProfiles } from '@/storage/profileQueries';
 import { updateProfile } from '@/storage/profiles';
-import { words } from '@/storage/schema';
+import { profiles, words } from '@/storage/schema';
 
 import {
   addTestMediaFile,
@@ -164,6 +164,15 @@ describe('edit profile', () => {
 
     await screen.findByRole('button', { name: /^Milena/ });
     expect(await getProfile(journal, profileId)).toMatchObject({ name: 'Milena', color: 'pink' });
+  });
+
+  test('a member of a shared journal gets no form', async () => {
+    const { services, journal, seeded: profileId } = await seedServices(addTestProfile);
+    await journal.database.write((session) => session.update(profiles).set({ role: 'editor' }));
+    renderApp({ services, initialUrl: `/profiles/${profileId}/edit` });
+
+    expect(await screen.findByText(/Only the person who started this journal/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^(Save|Delete profile)$/ })).toBeNull();
   });
 
   test('acceptance 12: deleting a profile removes its words and files', async () => {

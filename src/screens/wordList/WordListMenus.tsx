@@ -48,7 +48,7 @@ export function MoreButton({ profile }: { profile: ProfileSummary }): ReactNode 
           icon: 'import',
           onPress: () => router.navigate(`/profiles/${profile.id}/import-list`),
         },
-        !profile.isReadOnly && {
+        profile.role === 'owner' && {
           label: 'Edit profile',
           icon: 'edit',
           onPress: () => router.navigate(`/profiles/${profile.id}/edit`),
