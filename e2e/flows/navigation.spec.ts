@@ -57,3 +57,14 @@ test('Play all scrolls to a word that is below the screen', async ({ page }) => 
 
   await expect(page.getByRole('slider', { name: /lellow/ })).toBeInViewport({ timeout: 30_000 });
 });
+
+test('the last row’s player opens in view', async ({ page }) => {
+  await openApp(page);
+  await loadSampleFamily(page);
+  await pressButton(page, /^Mila/);
+  await page.getByRole('button', { name: 'Play lellow' }).hover();
+  await page.mouse.wheel(0, 2000);
+  await pressButton(page, 'Play mama');
+
+  await expect(page.getByRole('slider')).toBeInViewport({ ratio: 1 });
+});

@@ -10,6 +10,18 @@ interface Props {
   listRef: RefObject<FlashListRef<WordSummary> | null>;
 }
 
+function revealRow(list: FlashListRef<WordSummary>, index: number): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index < startIndex || index > endIndex) {
+    void list.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  } else if (index >= endIndex - 1) {
+    // The last two visible rows have no room for the player. `scrollToIndex` would not help the
+    // final row, because it never scrolls into the list's footer.
+    const rowOffset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+    list.scrollToOffset({ offset: rowOffset - list.getWindowSize().height / 3, animated: true });
+  }
+}
+
 /** Brings the playing row into view. It is a component so that the list does not re-render. */
 export function ActiveRowScroller({ wordList, listRef }: Props): null {
   const itemId = useActiveItemId();
@@ -24,12 +36,7 @@ export function ActiveRowScroller({ wordList, listRef }: Props): null {
   }, [isPlayingAll, index, words]);
 
   useEffect(() => {
-    const list = listRef.current;
-    if (!list || index === null || index === -1) return;
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    // The last two visible rows have no room below them for the player.
-    if (index >= startIndex && index < endIndex - 1) return;
-    void list.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    if (listRef.current && index !== null && index !== -1) revealRow(listRef.current, index);
   }, [index, listRef]);
 
   return null;

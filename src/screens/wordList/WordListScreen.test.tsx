@@ -177,7 +177,7 @@ test('at the word limit the red button still records', async () => {
   await pressButton('Record');
   await waitFor(() => expect(services.recorder.state.isRecording).toBe(true));
   await act(() => jest.advanceTimersByTimeAsync(2000));
-  await pressButton('Stop recording');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Stop recording' })));
 
   expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
@@ -84,6 +85,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
             renderItem: ({ item }) => <WordRow word={item} color={profile.color} />,
             onEndReached: wordList.loadNextPage,
             onEndReachedThreshold: 2,
+            ListFooterComponent: profile.wordCount > 0 ? <View style={styles.playerSpace} /> : null,
             ListEmptyComponent: (
               <QueryState query={wordList}>
                 {() => <WordListEmptyState profile={profile} isSearching={search !== ''} />}
@@ -96,3 +98,6 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
     </QueryState>
   );
 }
+
+// Lets the last row scroll far enough to show its player, before that has been laid out.
+const styles = StyleSheet.create({ playerSpace: { height: 104 } });
