@@ -8,6 +8,8 @@ export interface Memory {
   correctWord: string;
   heardOn: CalendarDate;
   yearsAgo: number;
+  /** Orders the memories that share `heardOn`. */
+  rank: number;
   profile: Profile;
   version: SpokenVersion;
   /** Has the id of `version` when the word has no later version. */

@@ -20,10 +20,9 @@ export function useMemories(): UseInfiniteQueryResult<Memory[]> {
   return useInfiniteQuery({
     queryKey: [JOURNAL_QUERY_KEY, 'memories', today],
     queryFn: ({ pageParam }) =>
-      listMemories(journal, { today, offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+      listMemories(journal, { today, after: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: null as Memory | null,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1],
     select: ({ pages }) => pages.flat(),
   });
 }
@@ -31,7 +30,7 @@ export function useMemories(): UseInfiniteQueryResult<Memory[]> {
 export function useLeadingMemory(profileId: string): Memory | undefined {
   const today = useToday();
   return useJournalQuery(['leadingMemory', profileId, today], (journal) =>
-    listMemories(journal, { today, profileId, offset: 0, limit: 1 }),
+    listMemories(journal, { today, profileId, limit: 1 }),
   ).data?.[0];
 }
 

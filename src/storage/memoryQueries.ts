@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, min, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, min, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { addDays } from '@/domain/calendarDate';
@@ -12,6 +12,7 @@ import type { Journal } from './Journal';
 import { profileColumns } from './records';
 import { profiles, versions, words } from './schema';
 
+const DATE_BATCH_GROWTH = 6;
 const ANNIVERSARY_SEARCH_DAYS = 420;
 const ANNIVERSARY_BATCH_DAYS = 60;
 
@@ -19,16 +20,17 @@ export interface MemoryQuery {
   today: CalendarDate;
   /** Without it, the query covers every profile. */
   profileId?: string;
-  offset: number;
+  /** The last memory of the previous page. */
+  after?: Memory | null;
   limit: number;
 }
 
+type MemoryRow = Omit<Memory, 'yearsAgo'>;
+
 const currentVersions = alias(versions, 'current_versions');
 
-/** Orders the versions of one date: those with a recording first, then by creation. */
-const versionRank = sql`printf(
-  '%d%015d%s', ${versions.audioMediaId} is null, ${versions.createdAt}, ${versions.id}
-)`;
+/** Orders the versions of one date: those with a recording first, then as they were stored. */
+const versionRank = sql<number>`((${versions.audioMediaId} is null) << 40) + ${versions}.rowid`;
 
 const getYear = (date: CalendarDate): number => Number(date.slice(0, 4));
 
@@ -53,16 +55,18 @@ function listCandidateDates(date: CalendarDate, earliestYear: number): CalendarD
   return candidates;
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the query type.
-function selectVersionsHeardOn(session: Session, dates: CalendarDate[], rank: SQL, filter?: SQL) {
+function selectMemoryRows(
+  session: Session,
+  condition: SQL | undefined,
+  dates: CalendarDate[],
+  limit: number,
+): Promise<MemoryRow[]> {
   return session
     .select({
-      rank,
-      memory: {
-        wordId: versions.wordId,
-        correctWord: words.correctWord,
-        heardOn: versions.heardOn,
-      },
+      wordId: versions.wordId,
+      correctWord: words.correctWord,
+      heardOn: versions.heardOn,
+      rank: versionRank,
       profile: profileColumns,
       version: { id: versions.id, childForm: versions.childForm, audio: versions.audio },
       currentVersion: {
@@ -75,27 +79,9 @@ function selectVersionsHeardOn(session: Session, dates: CalendarDate[], rank: SQ
     .innerJoin(words, eq(words.id, versions.wordId))
     .innerJoin(currentVersions, eq(currentVersions.id, words.currentVersionId))
     .innerJoin(profiles, eq(profiles.id, versions.profileId))
-    .where(
-      and(
-        // The profile ids let SQLite use the index on (profile_id, heard_on).
-        inArray(
-          versions.profileId,
-          session.select({ id: profiles.id }).from(profiles).where(filter),
-        ),
-        isAmong(versions.heardOn, dates),
-        isNull(versions.deletedAt),
-        isNull(words.deletedAt),
-      ),
-    );
-}
-
-type MemoryRow = Awaited<ReturnType<typeof selectVersionsHeardOn>>[number];
-
-function toMemory(
-  { memory, profile, version, currentVersion }: MemoryRow,
-  yearsAgo: number,
-): Memory {
-  return { ...memory, profile, version, currentVersion, yearsAgo };
+    .where(and(condition, isNull(versions.deletedAt), isNull(words.deletedAt)))
+    .orderBy(sql`instr(${dates.join()}, ${versions.heardOn})`, versionRank)
+    .limit(limit);
 }
 
 /** Lists the dates that are memories today: fewest years first, then nearest anniversary first. */
@@ -115,16 +101,43 @@ function listMemoryDates(today: CalendarDate, earliestYear: number): Map<Calenda
 
 /** Returns a page of today's memories, ordered by year and then by nearest anniversary. */
 export function listMemories(journal: Journal, query: MemoryQuery): Promise<Memory[]> {
+  const { today, profileId, after, limit } = query;
   return journal.database.read(async (session) => {
-    const yearsAgoByDate = listMemoryDates(query.today, await selectEarliestYear(session));
+    const yearsAgoByDate = listMemoryDates(today, await selectEarliestYear(session));
     const dates = [...yearsAgoByDate.keys()];
-    const profileFilter = query.profileId ? eq(profiles.id, query.profileId) : undefined;
-    const rows = await selectVersionsHeardOn(session, dates, versionRank, profileFilter)
-      .orderBy(sql`instr(${dates.join()}, ${versions.heardOn})`, versionRank)
-      .limit(query.limit)
-      .offset(query.offset);
-    return rows.map((row) => toMemory(row, Number(yearsAgoByDate.get(row.memory.heardOn))));
+    if (after) dates.splice(0, dates.indexOf(after.heardOn));
+    // Without profile ids SQLite cannot use the index on (profile_id, heard_on).
+    const profileIds = profileId ? [profileId] : session.select({ id: profiles.id }).from(profiles);
+    const pageCondition = and(
+      inArray(versions.profileId, profileIds),
+      after ? or(ne(versions.heardOn, after.heardOn), gt(versionRank, after.rank)) : undefined,
+    );
+
+    // The batches grow, so a full journal sorts few dates and a small one needs few statements.
+    const rows: MemoryRow[] = [];
+    for (let size = 1; dates.length > 0 && rows.length < limit; size *= DATE_BATCH_GROWTH) {
+      const batch = dates.splice(0, size);
+      const condition = and(pageCondition, isAmong(versions.heardOn, batch));
+      rows.push(...(await selectMemoryRows(session, condition, batch, limit - rows.length)));
+    }
+    return rows.map((row) => ({ ...row, yearsAgo: Number(yearsAgoByDate.get(row.heardOn)) }));
   });
+}
+
+/** Matches the version of each date with the lowest `versionRank`, without reading the others. */
+function isLeadingVersion(dates: CalendarDate[]): SQL {
+  const selectFirstRowId = (condition: SQL): SQL => sql`(
+    select v.rowid from versions v indexed by versions_by_heard_on join words w on w.id = v.word_id
+    where v.profile_id in (select id from profiles) and v.heard_on = dates.value
+      and v.deleted_at is null and w.deleted_at is null and ${condition}
+    order by v.rowid limit 1
+  )`;
+  return sql`${versions}.rowid in (
+    select coalesce(
+      ${selectFirstRowId(sql`v.audio_media_id is not null`)},
+      ${selectFirstRowId(sql`v.audio_media_id is null`)}
+    ) from json_each(${JSON.stringify(dates)}) dates
+  )`;
 }
 
 async function selectAnniversaries(
@@ -133,19 +146,16 @@ async function selectAnniversaries(
 ): Promise<Anniversary[]> {
   const earliestYear = await selectEarliestYear(session);
   const candidates = dates.flatMap((date) => listCandidateDates(date, earliestYear));
-  // With min(), SQLite takes a group's other columns from the row that has the minimum.
-  const rows = await selectVersionsHeardOn(session, candidates, sql`min(${versionRank})`).groupBy(
-    versions.heardOn,
-  );
-  const rowByHeardOn = new Map(rows.map((row) => [row.memory.heardOn, row]));
+  const condition = isLeadingVersion(candidates);
+  const rows = await selectMemoryRows(session, condition, candidates, candidates.length);
+  const rowByHeardOn = new Map(rows.map((row) => [row.heardOn, row]));
 
   return dates.flatMap((date) => {
     const row = listCandidateDates(date, earliestYear)
       .map((heardOn) => rowByHeardOn.get(heardOn))
-      .find((candidate) => candidate && isReminderDay(candidate.memory.heardOn, date));
-    return row
-      ? [{ date, memory: toMemory(row, getYear(date) - getYear(row.memory.heardOn)) }]
-      : [];
+      .find((candidate) => candidate && isReminderDay(candidate.heardOn, date));
+    if (!row) return [];
+    return { date, memory: { ...row, yearsAgo: getYear(date) - getYear(row.heardOn) } };
   });
 }
 
