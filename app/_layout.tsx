@@ -11,8 +11,8 @@ import { RootFrame } from '@/screens/root/RootFrame';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootRoute(): ReactNode {
-  const isLaunching = useLaunchRoute();
-  useOpenMemoriesOnTap();
+  const hasTappedReminderRef = useOpenMemoriesOnTap();
+  const isLaunching = useLaunchRoute(hasTappedReminderRef);
   return (
     <RootFrame>
       <Stack

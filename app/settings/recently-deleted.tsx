@@ -1,1 +1,1 @@
-export { RecentlyDeletedScreen as default } from '@/screens/settings/RecentlyDeletedScreen';
+export { DeletedItemsScreen as default } from '@/screens/settings/DeletedItemsScreen';

@@ -14,7 +14,11 @@ test('full, playing and with long texts', async ({ page }) => {
   await openSampleMemories(page);
   await captureScreen(page, 'memories-full');
 
-  await page.evaluate(() => void (HTMLMediaElement.prototype.play = async () => undefined));
+  // The recordings would end before the pictures are taken.
+  await page.evaluate(() => {
+    const { player } = devControls.application.services;
+    player.getStatus = () => ({ isPlaying: true, positionMs: 500, outcome: null });
+  });
   await page.getByRole('button', { name: 'Then and now, banana' }).click();
   await expect(page.getByRole('button', { name: 'Stop, banana' })).toBeVisible();
   await captureScreen(page, 'memories-then-and-now');

@@ -19,7 +19,7 @@ export const entitlementCacheSchema = z.object({
 
 export type EntitlementCache = z.infer<typeof entitlementCacheSchema>;
 
-export type SubscriptionStatus =
+type SubscriptionStatus =
   /** No subscription is on record, or the store has never answered. */
   | 'none'
   | 'active'

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigationContainerRef } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 
 import type { Journal } from '@/storage/Journal';
 import { getProfile } from '@/storage/profileQueries';
@@ -11,10 +11,16 @@ import { useApplication } from './useApplication';
 
 type Navigation = ReturnType<typeof useNavigationContainerRef>;
 
-async function openLastProfile(journal: Journal, navigation: Navigation): Promise<void> {
+async function openLastProfile(
+  journal: Journal,
+  navigation: Navigation,
+  hasTappedReminderRef: RefObject<boolean>,
+): Promise<void> {
   const { lastProfileId } = journal.preferences.getState();
   if (!lastProfileId || !(await getProfile(journal, lastProfileId))) return;
-  // On any other route, a link or a notification has opened the app.
+  // The router may still have the reminder's route in its queue.
+  if (hasTappedReminderRef.current) return;
+  // On any other route, a link has opened the app.
   const route = navigation.getCurrentRoute() as { name: string } | undefined;
   if (route?.name !== 'index') return;
   await new Promise<void>((resolve) => {
@@ -30,7 +36,7 @@ async function openLastProfile(journal: Journal, navigation: Navigation): Promis
  * Opens the last-used child's word list, and hides the splash screen once the first screen has
  * its data. Returns true until then.
  */
-export function useLaunchRoute(): boolean {
+export function useLaunchRoute(hasTappedReminderRef: RefObject<boolean>): boolean {
   const { journal } = useApplication();
   const navigation = useNavigationContainerRef();
   const queryClient = useQueryClient();
@@ -43,11 +49,11 @@ export function useLaunchRoute(): boolean {
         { queryKey: [JOURNAL_QUERY_KEY], fetchStatus: 'fetching' },
         { cancelRefetch: false },
       );
-    openLastProfile(journal, navigation)
+    openLastProfile(journal, navigation, hasTappedReminderRef)
       .then(waitForReads)
       .catch((error: unknown) => console.warn('Opening lastProfileId failed', error))
       .finally(() => setIsLaunching(false));
-  }, [journal, navigation, queryClient]);
+  }, [journal, navigation, queryClient, hasTappedReminderRef]);
 
   useEffect(() => {
     if (!isLaunching) SplashScreen.hide();

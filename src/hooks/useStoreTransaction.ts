@@ -6,7 +6,7 @@ import type { ProductCatalog, ProductId } from '@/services/billing/Billing';
 
 import { useApplication, useServices } from './useApplication';
 
-export type TransactionRequest = ProductId | 'restore';
+type TransactionRequest = ProductId | 'restore';
 export type TransactionOutcome = PurchaseOutcome | RestoreOutcome;
 
 /** One purchase or restore at a time. */

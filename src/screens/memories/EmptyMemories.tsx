@@ -23,6 +23,7 @@ function NextMemory({ anniversary: { date, memory } }: { anniversary: Anniversar
 
   return (
     <>
+      <ReminderPermissionNotice />
       <EmptyState
         icon="memories"
         title="A memory is on its way"
@@ -37,7 +38,6 @@ function NextMemory({ anniversary: { date, memory } }: { anniversary: Anniversar
           />
         )}
       </EmptyState>
-      <ReminderPermissionNotice />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../../test/support/journal';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenTests';
 
 const NANA = { childForm: 'nana', correctWord: 'banana', heardOn: '2026-01-11' };
 
@@ -54,6 +56,20 @@ test('a tap that launches the app opens Memories instead of the last word list',
   expect(screen).toHavePathname('/memories');
 });
 
+test('a tap while a word is open returns to Memories', async () => {
+  const { services, journal, profileId } = await setUpJournal();
+  await addTestWord(journal, profileId, NANA);
+  renderApp({ services });
+  await pressButton(/^Mila/);
+  await pressButton(/^nana, banana/);
+  await screen.findByRole('button', { name: 'New version' });
+
+  await act(async () => services.notifications.tapNotification('memory-2027-01-11'));
+
+  await waitFor(() => expect(screen).toHavePathname('/memories'));
+  expect(router.canDismiss()).toBe(false);
+});
+
 test('memories of every child are grouped by year', async () => {
   const { services, journal, profileId } = await setUpJournal();
   const otherProfileId = await addTestProfile(journal, { name: 'June' });
@@ -89,7 +105,7 @@ test('Then and now plays the old version and then the current one', async () => 
       }),
     );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Then and now, banana' }));
+  await pressButton('Then and now, banana');
   await waitForPlayback(thenAudio.mediaId);
   services.player.update({ outcome: 'finished', isPlaying: false });
 
@@ -133,7 +149,7 @@ test('the word list’s banner opens Memories', async () => {
   await addTestWord(journal, profileId, NANA);
   renderApp({ services, initialUrl: `/profiles/${profileId}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'One year ago, nana meant banana' }));
+  await pressButton('One year ago, nana meant banana');
 
   await waitFor(() => expect(screen).toHavePathname('/memories'));
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,8 @@ import { formatYearsAgo } from '@/domain/memoryViews';
 import { useLeadingMemory } from '@/hooks/useMemories';
 import { createStyles, radii, spacing } from '@/theme';
 
+import { openMemories } from './openMemories';
+
 /** The word list's link to Memories. It renders nothing while the child has no memory. */
 export function MemoryBanner({ profileId }: { profileId: string }): ReactNode {
   const styles = useStyles();
@@ -19,7 +20,7 @@ export function MemoryBanner({ profileId }: { profileId: string }): ReactNode {
   return (
     <Touchable
       aria-label={`${yearsAgo}, ${memory.version.childForm} meant ${memory.correctWord}`}
-      onPress={() => router.dismissTo('/memories')}
+      onPress={openMemories}
       style={styles.banner}
     >
       <Icon name="memories" />

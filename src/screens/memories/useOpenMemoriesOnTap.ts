@@ -1,10 +1,20 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 
 import { useApplication } from '@/hooks/useApplication';
 
-/** Opens Memories when a reminder is tapped. It needs the root navigator to be mounted. */
-export function useOpenMemoriesOnTap(): void {
+import { openMemories } from './openMemories';
+
+/** Opens Memories when a reminder is tapped. The returned ref is true after the first tap. */
+export function useOpenMemoriesOnTap(): RefObject<boolean> {
   const { reminders } = useApplication();
-  useEffect(() => reminders.subscribeToTaps(() => router.dismissTo('/memories')), [reminders]);
+  const hasTappedRef = useRef(false);
+  useEffect(
+    () =>
+      reminders.subscribeToTaps(() => {
+        hasTappedRef.current = true;
+        openMemories();
+      }),
+    [reminders],
+  );
+  return hasTappedRef;
 }

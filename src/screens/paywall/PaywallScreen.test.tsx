@@ -6,11 +6,9 @@ import { unavailableBilling } from '@/services/billing/unavailableBilling';
 import type { FakeBillingState } from '../../../dev/standIns/fakeBilling';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenTests';
 
 const BUY_WORDS = 'Buy Unlimited words for $4.99';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderPaywall(need = 'unlimitedWords', state: Partial<FakeBillingState> = {}) {
   const services = createTestServices();

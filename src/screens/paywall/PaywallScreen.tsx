@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
 import { classifyStoreError } from '@/billing/storeRequests';
@@ -23,6 +23,9 @@ import { spacing } from '@/theme';
 
 import { OfferList } from './OfferList';
 
+/** On a shorter screen the logo would push the needed product out of view. */
+const MIN_HEIGHT_FOR_LOGO = 640;
+
 const HEADLINES: Record<PaidFeature | 'general', { title: string; message: string }> = {
   unlimitedWords: {
     title: 'Keep every word',
@@ -34,7 +37,7 @@ const HEADLINES: Record<PaidFeature | 'general', { title: string; message: strin
   },
   sync: {
     title: 'Share every word',
-    message: 'The family you invite listens and adds words for free.',
+    message: 'One subscription covers everyone. The family you invite joins for free.',
   },
   general: {
     title: 'Get more from Lellow',
@@ -64,6 +67,7 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
   const entitlements = useEntitlements();
   const catalogQuery = useProductCatalog();
   const transaction = useStoreTransaction();
+  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   useCloseOnUnlock(neededFeature);
 
   const { title, message } = HEADLINES[neededFeature ?? 'general'];
@@ -79,10 +83,23 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
     <FormSheet
       title={title}
       isTitleHidden
-      footer={outcome && <TransactionNotice transaction={{ ...transaction, outcome }} />}
+      footer={
+        <>
+          <TransactionNotice transaction={{ ...transaction, outcome }} />
+          {catalogFailure !== 'unavailable' && (
+            <Button
+              label="Restore purchases"
+              variant="plain"
+              isBusy={isRestoring}
+              isDisabled={transaction.isRunning && !isRestoring}
+              onPress={() => transaction.start('restore')}
+            />
+          )}
+        </>
+      }
     >
       <View style={styles.headline}>
-        <Logo size={68} />
+        {hasRoomForLogo && <Logo size={60} />}
         <AppText role="heading" variant="childMedium" isCentered>
           {title}
         </AppText>
@@ -102,20 +119,6 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
         transaction={transaction}
         pendingFeature={outcome === 'pending' ? purchasedFeature : null}
       />
-      {catalogFailure !== 'unavailable' && (
-        <View>
-          <Button
-            label="Restore purchases"
-            variant="plain"
-            isBusy={isRestoring}
-            isDisabled={transaction.isRunning && !isRestoring}
-            onPress={() => transaction.start('restore')}
-          />
-          <AppText variant="caption" color="textMuted" isCentered>
-            Sync & Sharing renews until you cancel in your store account.
-          </AppText>
-        </View>
-      )}
     </FormSheet>
   );
 }

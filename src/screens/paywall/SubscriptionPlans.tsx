@@ -55,12 +55,19 @@ export function SubscriptionPlans({ catalog, transaction, isNeeded }: Props): Re
         isDisabled={transaction.isRunning && !isBusy}
         onPress={() => transaction.start(selectedId)}
       />
+      <AppText variant="caption" color="textMuted" isCentered>
+        Renews until you cancel in your store account.
+      </AppText>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { gap: spacing.medium, padding: spacing.large, paddingTop: 0 },
+  container: {
+    gap: spacing.medium,
+    paddingHorizontal: spacing.large,
+    paddingBottom: spacing.medium,
+  },
   plans: { flexDirection: 'row', gap: spacing.medium },
   plan: {
     flex: 1,

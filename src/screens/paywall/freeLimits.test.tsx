@@ -13,9 +13,8 @@ import {
   openTestJournal,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenTests';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 /** One child with five words: the free tier is full. */

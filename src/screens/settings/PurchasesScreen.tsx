@@ -25,7 +25,11 @@ import { useDateFormatter } from '@/hooks/useToday';
 
 type FormatDay = (timestamp: Timestamp) => string;
 
-function describeStatus(feature: PaidFeature, state: EntitlementState, formatDay: FormatDay): string {
+function describeStatus(
+  feature: PaidFeature,
+  state: EntitlementState,
+  formatDay: FormatDay,
+): string {
   if (feature === 'unlimitedWords') {
     return state.unlimitedWords ? 'Owned' : `The free journal holds ${FREE_WORD_COUNT} words`;
   }
@@ -53,7 +57,10 @@ export function PurchasesScreen(): ReactNode {
   const outageMessage = describeOutage(entitlements, formatDay);
 
   return (
-    <Screen title="Purchases">
+    <Screen
+      title="Purchases"
+      footer={transaction.outcome && <TransactionNotice transaction={transaction} />}
+    >
       {outageMessage && (
         <Notice tone="warning" title="The store can’t be reached" message={outageMessage} />
       )}
@@ -88,7 +95,6 @@ export function PurchasesScreen(): ReactNode {
           onPress={() => transaction.start('restore')}
         />
       </ListGroup>
-      <TransactionNotice transaction={transaction} />
     </Screen>
   );
 }

@@ -12,9 +12,8 @@ import {
   openTestJournal,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenTests';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const findReminderSwitch = () => screen.findByRole('switch', { name: 'Reminder' });
 
 test('a saved name is shown and stored', async () => {

@@ -8,7 +8,7 @@ export const PRODUCT_IDS = [
 ] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
-export interface Product {
+interface Product {
   /** In the store account's currency. Only for comparing products. */
   price: number;
   /** The price as the store formats it. */

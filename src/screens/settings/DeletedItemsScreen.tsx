@@ -70,7 +70,7 @@ function DeletedItemList({ items }: { items: DeletedItem[] }): ReactNode {
   );
 }
 
-export function RecentlyDeletedScreen(): ReactNode {
+export function DeletedItemsScreen(): ReactNode {
   return (
     <QueryState query={useDeletedItems()} renderFrame={renderFrame}>
       {(items) =>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { DAY_MS } from '@/domain/calendarDate';
 import { getMediaByteCount } from '@/storage/mediaFiles';
@@ -15,9 +15,7 @@ import {
   openTestJournal,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '../../../test/support/screenTests';
 
 async function setUpDeletedWord() {
   const services = createTestServices();
