@@ -27,7 +27,7 @@ test('acceptance 8: a word from one year ago notifies once at 19:00 and is liste
   const { notifications, clock, appLifecycle } = services;
   await addTestWord(journal, profileId, NANA);
   renderApp({ services, initialUrl: '/settings' });
-  fireEvent(await screen.findByRole('switch', { name: 'Reminder' }), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Reminder'), 'valueChange', true);
   await waitFor(async () => expect(await notifications.listScheduledIds()).not.toEqual([]));
 
   clock.setTime('2027-01-11T18:59');

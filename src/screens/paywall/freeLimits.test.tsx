@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { loadEntitlementStore } from '@/billing/entitlementStore';
 import { createDraft, listDrafts } from '@/storage/drafts';
@@ -33,7 +33,8 @@ async function setUpFullJournal() {
 async function saveWord(childForm: string, correctWord: string) {
   fireEvent.changeText(await screen.findByLabelText('How Mila says it'), childForm);
   fireEvent.changeText(screen.getByLabelText('The real word'), correctWord);
-  await pressButton('Save');
+  // The form validates asynchronously.
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 }
 
 test('acceptance 2: with one profile on the free tier, Add profile opens the Paywall', async () => {

@@ -14,14 +14,19 @@ import {
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/screenTests';
 
-const findReminderSwitch = () => screen.findByRole('switch', { name: 'Reminder' });
+// Testing Library does not match Android's switch by role.
+const findReminderSwitch = () => screen.findByLabelText('Reminder');
+
+async function saveName(name: string) {
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+}
 
 test('a saved name is shown and stored', async () => {
   const { services } = renderApp({ initialUrl: '/settings' });
   await pressButton('Your name, Not set');
 
-  fireEvent.changeText(await screen.findByLabelText('Name'), ' Mum ');
-  await pressButton('Save');
+  await saveName(' Mum ');
 
   expect(await screen.findByRole('button', { name: 'Your name, Mum' })).toBeOnTheScreen();
   expect((await loadPreferences(services.keyValueStore)).getState().authorName).toBe('Mum');
@@ -30,8 +35,7 @@ test('a saved name is shown and stored', async () => {
 test('a name over 40 characters is refused', async () => {
   renderApp({ initialUrl: '/settings/name' });
 
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'M'.repeat(41));
-  await pressButton('Save');
+  await saveName('M'.repeat(41));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/40/);
 });
@@ -53,7 +57,7 @@ test('denied permission turns the reminder off with a note that opens the system
   fireEvent(await findReminderSwitch(), 'valueChange', true);
   await pressButton('Open settings');
 
-  await waitFor(async () => expect(await findReminderSwitch()).not.toBeChecked());
+  await waitFor(async () => expect(await findReminderSwitch()).toHaveProp('value', false));
   expect(services.device.openSettings).toHaveBeenCalled();
 });
 
