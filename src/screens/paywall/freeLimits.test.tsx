@@ -31,9 +31,12 @@ async function setUpFullJournal() {
 }
 
 async function saveWord(childForm: string, correctWord: string) {
-  fireEvent.changeText(await screen.findByLabelText('How Mila says it'), childForm);
-  fireEvent.changeText(screen.getByLabelText('The real word'), correctWord);
+  const childFormField = await screen.findByLabelText('How Mila says it');
   // The form validates asynchronously.
+  await act(async () => {
+    fireEvent.changeText(childFormField, childForm);
+    fireEvent.changeText(screen.getByLabelText('The real word'), correctWord);
+  });
   await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 }
 

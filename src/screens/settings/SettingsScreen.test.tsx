@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { DAY_MS } from '@/domain/calendarDate';
 import { loadPreferences } from '@/storage/preferences';
@@ -57,7 +58,9 @@ test('denied permission turns the reminder off with a note that opens the system
   fireEvent(await findReminderSwitch(), 'valueChange', true);
   await pressButton('Open settings');
 
-  await waitFor(async () => expect(await findReminderSwitch()).toHaveProp('value', false));
+  await waitFor(async () =>
+    expect(await findReminderSwitch()).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', false),
+  );
   expect(services.device.openSettings).toHaveBeenCalled();
 });
 
