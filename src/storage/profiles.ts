@@ -5,6 +5,7 @@ import { JournalError } from '@/domain/JournalError';
 import { listMediaReferences, type MediaReference } from '@/domain/media';
 import { pickChangedFields } from '@/domain/pickChangedFields';
 import type { Profile } from '@/domain/types';
+import type { ProfileSummary } from '@/domain/views';
 
 import type { Session } from './database/Database';
 import { getNextUpdatedAt, getToday, type Journal } from './Journal';
@@ -60,10 +61,13 @@ export function updateProfile(
   });
 }
 
-/** Deletes the profile with all its rows, checking no rule, and returns the files they named. */
+/**
+ * Deletes the profile with all its rows, queues the removal for the server, and returns the files
+ * that the rows named. It checks no rule.
+ */
 export async function deleteProfileRows(
   session: Session,
-  profile: Profile,
+  profile: ProfileSummary,
 ): Promise<MediaReference[]> {
   const references = listMediaReferences({
     profiles: [profile],
@@ -84,14 +88,19 @@ export async function deleteProfileRows(
     .select({ mediaId: drafts.id })
     .from(drafts)
     .where(eq(drafts.profileId, profile.id));
+  if (profile.role === 'owner') {
+    await session.insert(tombstones).values({ id: profile.id }).onConflictDoNothing();
+  }
+  await session.run(sql`
+    insert or replace into profile_removals (profile_id, role, author_id)
+    select profile_id, ${profile.role}, author_id from synced_profiles
+    where profile_id = ${profile.id} and author_id is not null and stop_reason is not 'idConflict'
+  `);
   await session.delete(profiles).where(eq(profiles.id, profile.id));
   return [...references, ...draftRows.map(({ mediaId }) => ({ mediaId, kind: 'audio' as const }))];
 }
 
-/**
- * Removes the profile's rows and files at once, and queues the removal for the server. A member can
- * remove only a read-only copy.
- */
+/** Removes the profile's rows and files at once. A member can remove only a read-only copy. */
 export function deleteProfile(journal: Journal, profileId: string): Promise<void> {
   return writeAndReleaseMedia(journal, async (session) => {
     const profile = await requireProfile(session, profileId);
@@ -101,14 +110,6 @@ export function deleteProfile(journal: Journal, profileId: string): Promise<void
         `Role ${profile.role} cannot delete profile ${profileId}`,
       );
     }
-    if (profile.role === 'owner') {
-      await session.insert(tombstones).values({ id: profileId }).onConflictDoNothing();
-    }
-    await session.run(sql`
-      insert or replace into profile_removals (profile_id, role, author_id)
-      select profile_id, ${profile.role}, author_id from synced_profiles
-      where profile_id = ${profileId} and author_id is not null
-    `);
     return deleteProfileRows(session, profile);
   });
 }

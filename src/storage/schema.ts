@@ -182,11 +182,12 @@ export const syncedProfiles = sqliteTable('synced_profiles', {
   isRestoring: integer('is_restoring', { mode: 'boolean' }).notNull().default(false),
 });
 
-/** Synced profiles that were deleted on this device, until the server has been told. */
+/** Deleted profiles that synced. An owner's row stays, in case a server restore revives one. */
 export const profileRemovals = sqliteTable('profile_removals', {
   profileId: text('profile_id').primaryKey(),
   role: text('role').$type<MemberRole>().notNull(),
   authorId: text('author_id').notNull(),
+  isConfirmed: integer('is_confirmed', { mode: 'boolean' }).notNull().default(false),
 });
 
 export const members = sqliteTable(

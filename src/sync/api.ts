@@ -46,12 +46,19 @@ export async function runWithTimeout<Result>(
   operation: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abortOperation = (): void => controller.abort();
+  let abortOperation = (): void => undefined;
+  // An abort does not reach every operation, for example one that is reading a response body.
+  const abortion = new Promise<never>((_, reject) => {
+    abortOperation = () => {
+      reject(new Error('The request was aborted or timed out'));
+      controller.abort();
+    };
+  });
   const timer = setTimeout(abortOperation, REQUEST_TIMEOUT_MS + byteCount / MIN_BYTES_PER_MS);
   context.signal.addEventListener('abort', abortOperation);
   try {
     if (context.signal.aborted) throw new Error('The run was aborted');
-    return await operation(controller.signal);
+    return await Promise.race([operation(controller.signal), abortion]);
   } catch (error) {
     const code = (await context.services.network.isOnline()) ? 'unreachable' : 'offline';
     throw new SyncError(code, error instanceof Error ? error.message : String(error));

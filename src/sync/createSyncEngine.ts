@@ -98,20 +98,20 @@ export function createSyncEngine(
   /** Runs the local tasks, publishes the resulting status and returns the next network task. */
   async function prepareTask(signal: AbortSignal): Promise<SyncTask | undefined> {
     if (!hasServer) return undefined;
-    isOnline ??= await network.isOnline();
-    // A reconnect during the read resets `isOnline`, and requests another step.
-    const canConnect = isOnline;
     const state = await readSyncState(journal, credentials);
+    const wasOnline = isOnline ?? (await network.isOnline());
+    // An event during that call is newer than its answer.
+    isOnline ??= wasOnline;
     const tasks = planTasks(createContext(signal), state);
     const task = tasks.find(
-      ({ key, kind }) => !backoff.getBlockingFailure(key) && (canConnect || kind === 'local'),
+      ({ key, kind }) => !backoff.getBlockingFailure(key) && (isOnline || kind === 'local'),
     );
     if (task?.kind === 'local') {
       await runTask(task, signal);
       return signal.aborted ? undefined : prepareTask(signal);
     }
     publishStatus(state, tasks, task);
-    const isListening = unsubscribers.length > 0 && canConnect && !isInBackground;
+    const isListening = unsubscribers.length > 0 && isOnline && !isInBackground;
     liveUpdates.update(isListening ? state : null);
     return task;
   }
@@ -175,7 +175,9 @@ export function createSyncEngine(
         journal.database.subscribe(requestRun),
         subscriptions.subscribe(requestRun),
         network.subscribe((isNowOnline) => {
-          if (isNowOnline !== isOnline) restartRun();
+          if (isNowOnline === isOnline) return;
+          restartRun();
+          isOnline = isNowOnline;
         }),
         appLifecycle.subscribe((lifecycleState) => {
           if (lifecycleState === 'inactive' || isInBackground === (lifecycleState === 'background'))

@@ -68,7 +68,8 @@ CREATE INDEX `outbox_by_word` ON `outbox` (`profile_id`,`word_id`);--> statement
 CREATE TABLE `profile_removals` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`role` text NOT NULL,
-	`author_id` text NOT NULL
+	`author_id` text NOT NULL,
+	`is_confirmed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `profiles` (

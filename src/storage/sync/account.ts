@@ -63,6 +63,9 @@ export function turnOffAccount(journal: Journal): Promise<void> {
 
 export async function completeProfileRemoval(journal: Journal, profileId: string): Promise<void> {
   await journal.database.write((session) =>
-    session.delete(profileRemovals).where(eq(profileRemovals.profileId, profileId)),
+    session
+      .update(profileRemovals)
+      .set({ isConfirmed: true })
+      .where(eq(profileRemovals.profileId, profileId)),
   );
 }

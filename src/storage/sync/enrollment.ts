@@ -104,19 +104,20 @@ export async function addRemoteProfile(
     .where(and(eq(profileRemovals.profileId, id), eq(profileRemovals.role, 'editor')));
 }
 
-/** Adds the account's profiles that this phone neither owns nor has deleted. */
+/** Adds the account's profiles that this phone lacks, and deletes again those it has deleted. */
 export function addOwnedProfiles(
   journal: Journal,
   authorId: string,
   remoteProfiles: { id: string; name: string }[],
 ): Promise<void> {
   return journal.database.write(async (session) => {
-    const removals = await session
-      .select()
-      .from(profileRemovals)
-      .where(eq(profileRemovals.authorId, authorId));
     for (const { id, name } of remoteProfiles) {
-      if (removals.some(({ profileId }) => profileId === id)) continue;
+      const removals = await session
+        .update(profileRemovals)
+        .set({ isConfirmed: false })
+        .where(and(eq(profileRemovals.profileId, id), eq(profileRemovals.authorId, authorId)))
+        .returning();
+      if (removals.length > 0) continue;
       if ((await findProfile(session, id))?.role === 'owner') continue;
       await addRemoteProfile(journal, session, { id, name, role: 'owner', authorId });
     }
@@ -170,7 +171,6 @@ export function applyRemoteProfileDeletion(journal: Journal, profileId: string):
       await setStopReason(session, profileId, 'deleted');
       return [];
     }
-    await session.insert(tombstones).values({ id: profileId }).onConflictDoNothing();
     return deleteProfileRows(session, profile);
   });
 }

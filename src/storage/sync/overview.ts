@@ -7,7 +7,7 @@ import type { Journal } from '../Journal';
 import type { profileRemovals, syncAccount } from '../schema';
 
 export type SyncAccount = typeof syncAccount.$inferSelect;
-export type ProfileRemoval = typeof profileRemovals.$inferSelect;
+export type ProfileRemoval = Omit<typeof profileRemovals.$inferSelect, 'isConfirmed'>;
 
 export interface ProfileOverview {
   profileId: string;
@@ -60,7 +60,7 @@ const OVERVIEW_QUERY = sql.raw(`select json_object(
   ) from sync_account)),
   'removals', json((select json_group_array(
     json_object('profileId', profile_id, 'role', role, 'authorId', author_id)
-  ) from profile_removals)),
+  ) from profile_removals where not is_confirmed)),
   'profiles', json((select json_group_array(json_object(
     'profileId', p.id, 'role', p.role, 'consent', p.sync_consent,
     'isEnrolled', ${toJsonBoolean('s.profile_id is not null')},
