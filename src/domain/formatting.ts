@@ -77,6 +77,8 @@ export interface DateFormatter {
   formatShortDate(date: CalendarDate): string;
   /** `Jan 2027`. */
   formatMonth(date: CalendarDate): string;
+  /** `Jan`. */
+  formatMonthName(date: CalendarDate): string;
   /** `Today`, `Yesterday`, or the short date. */
   formatRelativeDate(date: CalendarDate): string;
   /** `Today, 18:02`. */
@@ -102,6 +104,7 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
   const fullFormat = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const shortFormat = createFormat({ day: 'numeric', month: 'short' });
   const monthFormat = createFormat({ month: 'short', year: 'numeric' });
+  const monthNameFormat = createFormat({ month: 'short' });
   const timeFormat = createFormat({ hour: 'numeric', minute: '2-digit', hourCycle });
   const yesterday = addDays(today, -1);
 
@@ -121,6 +124,7 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     formatFullDate,
     formatShortDate,
     formatMonth: (date) => monthFormat.format(Date.parse(date)),
+    formatMonthName: (date) => monthNameFormat.format(Date.parse(date)),
     formatRelativeDate,
     formatTimeOfDay,
     formatTimestamp: (timestamp) =>

@@ -15,9 +15,9 @@ const EXPLICIT_WORD_PATTERN = createTermPattern(
 
 // Matched against normalized names. The first match wins, so specific terms come first.
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
-  ['ignored', createTermPattern('age|who|by|id|count|number|recording|audio|photo|file')],
+  ['ignored', createTermPattern('age|name|who|by|id|count|number|recording|audio|photo|file')],
   ['fallbackDate', createTermPattern('timestamp|submitted|created|added|zeitstempel')],
-  ['heardOn', createTermPattern('date|when|datum|fecha|data|дата|日期|日付')],
+  ['heardOn', createTermPattern('date|when|first said|said on|datum|fecha|data|дата|日期|日付')],
   ['meaning', createTermPattern('notes?|comments?|remarks?|context|story|language|notiz|notas?')],
   ['correctWord', EXPLICIT_WORD_PATTERN],
   [

@@ -53,6 +53,9 @@ function findEvidentRole({ name, values }: ColumnSample): ColumnRole | null {
     if (/birth|born|\bdob\b/i.test(name) || namedRole === 'ignored') return 'ignored';
     return namedRole === 'heardOn' ? 'heardOn' : 'fallbackDate';
   }
+  // "Child" heads either the child's form or, with repeating values, the child's name.
+  const isRepetitive = new Set(values).size * 2 <= values.length;
+  if (isRepetitive && /^(?:child|baby|kid)$/i.test(name)) return 'ignored';
   if (namedRole) return namedRole;
   const isConstant = values.length > 2 && new Set(values).size === 1;
   return isConstant || isMajority(values, (value) => /^[\d.,]+$/.test(value)) ? 'ignored' : null;

@@ -23,7 +23,7 @@ const NUMERIC_DATE =
 // Dates inside a line, complete or not. The groups capture the candidates for a month name.
 const EMBEDDED_DATE = new RegExp(
   [
-    /\b\d{1,4}[-./]\d{1,2}[-./]\d{1,4}\b/,
+    /\b\d{1,4}[-./]\d{1,2}[-./]\d{1,4}\b(?:,? \d\d?:\d\d(?::\d\d)?(?: ?[APap][Mm]\b)?)?/,
     /\b\d{1,2}\/\d{1,4}\b/,
     /\b\d{1,2}(?:st|nd|rd|th|\.)?[ -](?:of |de )?(\p{L}{3,})\.?,?[ -](?:de )?(?:\d{4}|\d\d)\b/u,
     /\b\d{1,2}(?:st|nd|rd|th)?[ -](?:of )?(\p{L}{3,})(?=$| ?[-–—:=,)])/u,

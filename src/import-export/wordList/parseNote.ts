@@ -1,3 +1,4 @@
+import { findRoleByName } from './columnNames';
 import { listColumns } from './columns';
 import { findDateText, isCompleteDate } from './dateText';
 import { assertRowCount, MAX_SCANNED_ROW_COUNT } from './limits';
@@ -7,15 +8,14 @@ import type { ColumnRole, WordList, WordListRow } from './types';
 const MAX_LINE_LENGTH = 1000;
 
 const BULLET = /^(?:(?:[-*+] ?)?\[[ x]?\]|[-–—*+•◦▪‣·☐☑✓✔●○]\ufe0f?|\d{1,5}[.)](?!\d))\s?/iu;
-const SEPARATOR = / ?(?:[-=]+>|=+|[→⇒➡]\ufe0f?|[–—：＝]) ?| -+ |- |: |\t| (?:means|meaning) /i;
+const SEPARATOR = / ?(?:[-=]{1,2}>|=+|[→⇒➡]\ufe0f?|[–—：＝]) ?| -+ |- |: |\t| (?:means|meaning) /i;
 const WEAK_SEPARATOR = /[,;] ?| \/ /;
 const QUOTED_FORM = /^(["“].+?["”]) (?:for|is) (.+)$/;
-const PARENTHESIZED_SUFFIX = /^(.+?) ?\(([^()]*)\)$/;
+const CSV_QUOTED_LINE = /^"(?:[^"]|"")*"$/;
 const WRAPPING_QUOTES = /^["“„‘«]([^"“”]*)["”“’»]$/;
-const EDGE_PUNCTUATION = /^[-–—:,;=\s]+|[-–—:,;=\s]+$/g;
+const EDGE_PUNCTUATION = /^[-–—:,;=\s]+|(?<![-–—:,;=\s])[-–—:,;=\s]+$/g;
+const HEADING = /^#+ |:$|^\d\d? (?:months|years?)(?: old)?$/i;
 const HORIZONTAL_RULE = /^[-–—=_*]+$/;
-
-const NOTE_ROLES: ColumnRole[] = ['childForm', 'correctWord', 'heardOn', 'meaning'];
 
 /** True for a line that starts with a bullet or joins two parts, as in "nana = banana". */
 export function isNoteLine(line: string): boolean {
@@ -29,8 +29,10 @@ export function isListTitle(text: string): boolean {
 
 function splitParts(text: string): string[] {
   // A separator inside parentheses belongs to the remark.
-  const [, head, remark] = PARENTHESIZED_SUFFIX.exec(text) ?? [];
-  if (head !== undefined && remark !== undefined) return [...splitParts(head), remark];
+  const openIndex = text.lastIndexOf('(');
+  if (openIndex > 0 && text.indexOf(')', openIndex) === text.length - 1) {
+    return splitParts(text.slice(0, openIndex).trimEnd()).concat(text.slice(openIndex + 1, -1));
+  }
   const parts = QUOTED_FORM.exec(text)?.slice(1) ?? text.split(SEPARATOR);
   const lastPart = parts.pop() ?? '';
   const isQuoted = WRAPPING_QUOTES.test(lastPart);
@@ -40,6 +42,10 @@ function splitParts(text: string): string[] {
 /** Returns the line's text parts, without its bullet and its date. */
 function splitLine(line: string): { parts: string[]; dateText: string } {
   if (line.length > MAX_LINE_LENGTH) return { parts: [line], dateText: '' };
+  // A spreadsheet with one column saves lines without a delimiter.
+  if (CSV_QUOTED_LINE.test(line)) {
+    return { parts: [line.slice(1, -1).replace(/""/g, '"')], dateText: '' };
+  }
   let dateText = findDateText(line) ?? '';
   let text = line;
   const [before = '', after = ''] = dateText ? line.split(dateText) : [];
@@ -50,6 +56,14 @@ function splitLine(line: string): { parts: string[]; dateText: string } {
     .map((part) => part.replace(EDGE_PUNCTUATION, '').replace(WRAPPING_QUOTES, '$1').trim())
     .filter(Boolean);
   return { parts, dateText };
+}
+
+/** Returns the roles that a legend such as "Word = How she says it" gives the two sides. */
+function findLegendRoles(parts: string[]): ColumnRole[] | null {
+  const roles = parts.flatMap((part) => findRoleByName(part) ?? []);
+  const isLegend =
+    parts.length === 2 && roles.includes('childForm') && roles.includes('correctWord');
+  return isLegend ? roles : null;
 }
 
 /** Reads free text with one word a line, such as "- nana = banana (at breakfast) 2025-01-11". */
@@ -65,8 +79,13 @@ export function parseNote(text: string): WordList {
   const rows: WordListRow[] = [];
   const titles: string[] = [];
   let sectionDateText = '';
+  let sideRoles: ColumnRole[] = ['childForm', 'correctWord'];
   for (const { rowNumber, line } of lines) {
-    const { parts, dateText } = splitLine(line.replace(/^#+ /, '').replace(/ {2,}/g, ' '));
+    const { parts, dateText } = splitLine(
+      line.replace(/^#+ /, '').replace(/ {3,}/g, '\t').replace(/ {2}/g, ' '),
+    );
+    const legendRoles = rows.length === 0 && !/\d/.test(line) ? findLegendRoles(parts) : null;
+    sideRoles = legendRoles ?? sideRoles;
     const isLeadingTitle =
       rows.length === 0 &&
       parts.length === 1 &&
@@ -74,7 +93,7 @@ export function parseNote(text: string): WordList {
       (hasBullets || isListTitle(line));
     if (parts.length === 0 && isCompleteDate(dateText)) {
       sectionDateText = dateText;
-    } else if (parts.length === 0 || isLeadingTitle || /^#+ |:$/.test(line)) {
+    } else if (parts.length === 0 || legendRoles || isLeadingTitle || HEADING.test(line)) {
       titles.push(line);
       sectionDateText = '';
     } else {
@@ -86,7 +105,9 @@ export function parseNote(text: string): WordList {
       });
     }
   }
-  if (rows.every(({ cells }) => cells[0] === cells[1]))
-    rows.forEach(({ cells }) => (cells[0] = ''));
-  return { rows, columns: listColumns(rows, NOTE_ROLES), titles };
+  // A list of single words needs only the real word's column.
+  if (rows.every(({ cells }) => cells[0] === cells[1])) {
+    for (const { cells } of rows) cells[sideRoles.indexOf('childForm')] = '';
+  }
+  return { rows, columns: listColumns(rows, [...sideRoles, 'heardOn', 'meaning']), titles };
 }

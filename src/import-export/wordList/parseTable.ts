@@ -31,16 +31,37 @@ function listValues({ cells }: WordListRow): string[] {
   return cells.filter(Boolean);
 }
 
+/** Rewrites two uses of quotes that typed and copied tables have, and that CSV forbids. */
+function repairQuotes(text: string, delimiter: string): string {
+  if (!text.includes('"')) return text;
+  // As in `water, "milk, too"`.
+  const spacedQuote = new RegExp(`([${delimiter}]) {1,8}"(?!")`, 'g');
+  // As in `"nana" or "ba"`.
+  const letter = `[^"\\s${delimiter}]`;
+  const partlyQuotedCell = new RegExp(
+    `(^|[${delimiter}])("${letter}[^"\\n${delimiter}]*" ?${letter}[^\\n${delimiter}]*)`,
+    'gm',
+  );
+  return text
+    .replace(spacedQuote, '$1"')
+    .replace(partlyQuotedCell, (_, start, cell) => `${start}"${cell.replace(/"/g, '""')}"`);
+}
+
+/** A spreadsheet can save a million empty rows below the data. */
+function trimEmptyRows(text: string, delimiter: string): string {
+  let endIndex = text.length;
+  while (text[endIndex - 1] === '\n' || text[endIndex - 1] === delimiter) endIndex -= 1;
+  return text.slice(0, endIndex);
+}
+
 /** Calls `visitRow` for each non-empty row until it returns false. */
 function scanRows(
   text: string,
   delimiter: string,
   visitRow: (row: WordListRow, hasQuoteError: boolean) => boolean,
 ): void {
-  // Papa Parse takes a quote as text unless it directly follows the delimiter.
-  const spacedQuote = new RegExp(`([${delimiter}]) {1,8}"(?!")`, 'g');
   let rowNumber = 0;
-  Papa.parse<string[]>(text.replace(spacedQuote, '$1"'), {
+  Papa.parse<string[]>(repairQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
     // Fast mode splits the whole text before the first row, which delays an abort.
@@ -110,7 +131,7 @@ export function detectTableLayout(text: string): TableLayout {
 
 function readRows(text: string, delimiter: string): WordListRow[] {
   const rows: WordListRow[] = [];
-  scanRows(text, delimiter, (row, hasQuoteError) => {
+  scanRows(trimEmptyRows(text, delimiter), delimiter, (row, hasQuoteError) => {
     // An unclosed quote swallows the rows after it, so no part of the result can be trusted.
     if (hasQuoteError) {
       const { rowNumber } = row;

@@ -78,6 +78,11 @@ describe('a table', () => {
     ['Real word,Word\nbanana,nana', ['nana', 'banana', TODAY, '']],
     ['Word,Meaning\nup,Wants to be carried now', ['up', 'up', TODAY, 'Wants to be carried now']],
     ['Real word,Meaning\nagua,Any drink', ['agua', 'agua', TODAY, 'Any drink']],
+    ['Word\tSays\nbanana\t"nana" or "ba"', ['"nana" or "ba"', 'banana', TODAY, '']],
+    ['Word, Note\nup, "Stairs, too"', ['up', 'up', TODAY, 'Stairs, too']],
+    ['Child,Adult word\nnana,banana', ['nana', 'banana', TODAY, '']],
+    ['Child name,Word\nMila,up', ['up', 'up', TODAY, '']],
+    ['Word,First said\nup,spring', ['up', 'up', 'unreadableDate', '']],
     ['Word,Age,Category\nball,14,toys', ['ball', 'ball', TODAY, '']],
     ['Word,Category\nball,toys', ['ball', 'ball', TODAY, '']],
     ['Word,Date of birth,Date\nup,2024-01-01,2025-01-11', ['up', 'up', '2025-01-11', '']],
@@ -102,6 +107,11 @@ describe('a table', () => {
     expect(values.map(([childForm]) => childForm)).toEqual(['ba', 'wawa']);
   });
 
+  test('leaves out a column that repeats the child’s name', async () => {
+    const values = await readValues('Child,Word\nMila,up\nMila,no');
+    expect(values.map(([childForm]) => childForm)).toEqual(['up', 'no']);
+  });
+
   test('numbers rows as a spreadsheet does and reports the title', () => {
     const list = parseWordList(readListFixture('spreadsheet-semicolon.csv'));
     expect(list.rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 5, 7, 8, 9]);
@@ -123,6 +133,9 @@ describe('a note', () => {
     'nana: banana',
     'nana -> banana',
     'nana → banana',
+    'nana    banana',
+    'Says = Word\nnana = banana',
+    'Word - How she says it\nbanana - nana',
     'nana means banana',
     'nana (banana)',
     '“nana” for banana',
@@ -137,6 +150,7 @@ describe('a note', () => {
 
   test.each([
     '14/2/2025 nana = banana',
+    'nana = banana 2025-02-14 10:30',
     '- 2025-02-14: nana = banana',
     'nana = banana (14 Feb 2025)',
     'nana = banana 14 February 2025',
@@ -171,6 +185,8 @@ describe('a note', () => {
       'mama, dada, ball, cup\nup, dog, moon\nshoe, hat, no, more, bye',
       ['mama', 'dada', 'ball', 'cup', 'up', 'dog', 'moon', 'shoe', 'hat', 'no', 'more', 'bye'],
     ],
+    ['12 months\nmama\n\n2 years old\ndada', ['mama', 'dada']],
+    ['"dog (""woof"", any)"\ncat', ['dog ("woof", any)', 'cat']],
     ['Mila\n- mama\n- dada', ['mama', 'dada']],
     ['Animals:\ndog\n---\nFood:\npea', ['dog', 'pea']],
     ['1. may\n2. march\n3. 2 more', ['may', 'march', '2 more']],

@@ -17,12 +17,17 @@ interface Props {
 }
 
 export function WordCountCard({ points, color }: Props): ReactNode {
-  const { formatMonth } = useDateFormatter();
+  const { formatMonth, formatMonthName } = useDateFormatter();
   const palette = useProfilePalette(color);
   const [requestedIndex, setRequestedIndex] = useState(Infinity);
   const selectedIndex = Math.min(requestedIndex, points.length - 1);
   const point = points[selectedIndex];
   if (!point) return null;
+
+  function formatLabel({ age, startsOn }: GrowthPoint): string {
+    if (age) return formatShortAge(age);
+    return startsOn.endsWith('-01-01') ? startsOn.slice(0, 4) : formatMonthName(startsOn);
+  }
 
   const title = point.age ? 'Words by age' : 'Words over time';
   const total = formatCount(point.totalWordCount, 'word');
@@ -48,7 +53,7 @@ export function WordCountCard({ points, color }: Props): ReactNode {
         selectedIndex={selectedIndex}
         selectionText={joinDetails(total, details)}
         onSelect={setRequestedIndex}
-        formatLabel={({ age, startsOn }) => (age ? formatShortAge(age) : formatMonth(startsOn))}
+        formatLabel={formatLabel}
       />
     </Card>
   );

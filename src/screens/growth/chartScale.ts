@@ -1,6 +1,6 @@
 import type { GrowthPoint } from '@/domain/growth';
 
-const MAX_COUNT_INTERVAL_COUNT = 4;
+const MAX_COUNT_INTERVAL_COUNT = 5;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 600];
 
 /** Returns round word counts from 0 to at least `maxCount`. */
