@@ -1,0 +1,21 @@
+import { expect, type Page } from '@playwright/test';
+
+import { pressButton } from './pressButton';
+
+export async function fillWord(page: Page, childForm: string, correctWord: string) {
+  await page.getByLabel(/^How .* says it$/).fill(childForm);
+  await page.getByLabel('The real word').fill(correctWord);
+}
+
+export async function choosePhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose photo');
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+/** Records in a form's open recorder sheet for about a second, and keeps the take. */
+export async function keepTake(page: Page) {
+  await expect(page.getByText(/^0:0[1-9]\.\d$/)).toBeVisible();
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'Keep');
+}
