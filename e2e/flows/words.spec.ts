@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
-import { choosePhoto, fillWord, keepTake } from '../support/wordForms';
+import { choosePhoto, fillWord, keepTake, openCamera } from '../support/wordForms';
 
 async function openNewWordForm(page: Page) {
   await pressButton(page, 'Create');
@@ -19,7 +19,9 @@ async function saveWord(page: Page) {
 }
 
 async function takePhoto(page: Page) {
-  for (const name of ['Take photo', 'Shutter', 'Use photo']) await pressButton(page, name);
+  await openCamera(page);
+  await pressButton(page, 'Shutter');
+  await pressButton(page, 'Use photo');
   await expect(page.getByRole('img', { name: 'Photo', exact: true })).toBeVisible();
 }
 

@@ -13,6 +13,12 @@ export async function choosePhoto(page: Page, buffer: Buffer) {
   await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
 }
 
+/** The browser's camera reports that it is ready before its first frame arrives. */
+export async function openCamera(page: Page) {
+  await pressButton(page, 'Take photo');
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+}
+
 /** Records in a form's open recorder sheet for about a second, and keeps the take. */
 export async function keepTake(page: Page) {
   await expect(page.getByText(/^0:0[1-9]\.\d$/)).toBeVisible();

@@ -48,7 +48,12 @@ export function TextField<Values extends FieldValues>({
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={getMaxFontScale(variant)}
         {...inputProps}
-        style={[fontStyle, styles.input, inputProps.multiline && { lineHeight }, style]}
+        style={[
+          fontStyle,
+          styles.input,
+          inputProps.multiline && [styles.multiline, { lineHeight }],
+          style,
+        ]}
       />
       <FieldError message={error?.message} />
     </View>
@@ -69,4 +74,6 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Its text can scroll, and would pass behind the label.
+  multiline: { marginTop: 0, paddingTop: 2 },
 }));

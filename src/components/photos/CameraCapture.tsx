@@ -51,7 +51,11 @@ function LiveView({ facing, onFlip, onCapture }: LiveViewProps): ReactNode {
   const { camera, haptics } = useServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const markReady = useCallback(() => setStatus('ready'), []);
+  // The view can report that it is ready after it has reported a failure.
+  const markReady = useCallback(
+    () => setStatus((current) => (current === 'failed' ? current : 'ready')),
+    [],
+  );
   const markFailed = useCallback(() => setStatus('failed'), []);
   const capture = useMutation({
     async mutationFn() {

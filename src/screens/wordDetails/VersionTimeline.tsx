@@ -52,7 +52,7 @@ export function VersionTimeline({ word, profile }: WordContext): ReactNode {
       {!profile.isReadOnly && (
         <AppText variant="caption" color="textMuted" style={styles.hint}>
           {word.versions.length === 1
-            ? 'When they say it differently, add a new version to hear it grow.'
+            ? 'Add a new version when they say it differently.'
             : 'Tap a version to change, trim or delete it.'}
         </AppText>
       )}

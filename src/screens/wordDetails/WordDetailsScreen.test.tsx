@@ -56,7 +56,7 @@ test('without a birth date no age is shown', async () => {
   (await createDeviceWithWord(null)).openWord();
 
   await screen.findByRole('heading', { name: '3 versions' });
-  expect(screen.queryByText(/\d mo$/)).toBeNull();
+  expect(screen.queryByText(/\d mo$/)).not.toBeOnTheScreen();
 });
 
 test('"Hear it grow" plays the recordings from oldest to newest and marks each', async () => {
@@ -155,6 +155,6 @@ describe('on a read-only profile', () => {
     await openReadOnlyWord(path);
 
     expect(await screen.findByText('This journal is read-only')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 });

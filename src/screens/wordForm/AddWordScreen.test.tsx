@@ -36,7 +36,7 @@ test('a word is saved with its note, heard today', async () => {
   await enterText('Meaning or note', 'Any van');
   await pressButton('Save');
 
-  await waitFor(() => expect(screen.queryByLabelText('The real word')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('The real word')).not.toBeOnTheScreen());
   expect(await listWords(device)).toMatchObject([
     {
       correctWord: 'ambulance',
@@ -92,7 +92,7 @@ test('a double tap on Save stores one word and asks about no duplicate', async (
 
   await screen.findByText('Word saved');
   expect(await listWords(device)).toMatchObject([{ versions: [{ childForm: 'nana' }] }]);
-  expect(screen.queryByText('Mila already has this word')).toBeNull();
+  expect(screen.queryByText('Mila already has this word')).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -121,7 +121,7 @@ test('leaving an edited form asks first, and keeps the text when asked to', asyn
   await pressButton('Close');
   await pressButton('Keep editing');
 
-  await waitFor(() => expect(screen.queryByText('Discard changes?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('The real word')).toHaveDisplayValue('banana');
 });
 
@@ -161,7 +161,7 @@ describe('a duplicate', () => {
     await saveDuplicate(device);
     await pressButton('Cancel');
 
-    await screen.findByRole('button', { name: 'Save', disabled: false });
+    await waitFor(() => expect(screen.queryByText('Save anyway')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('How Mila says it')).toHaveDisplayValue('spasketti');
     expect(await listWords(device)).toMatchObject([{ versions: [{ childForm: 'pasketti' }] }]);
   });
@@ -191,7 +191,7 @@ describe('at the word limit', () => {
     await pressButton(/^Buy Unlimited words/);
 
     await waitFor(async () => expect(await listWords(device)).toHaveLength(6));
-    await waitFor(() => expect(screen.queryByLabelText('The real word')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('The real word')).not.toBeOnTheScreen());
   });
 
   test('closing the Paywall returns to the intact form', async () => {
@@ -232,7 +232,7 @@ describe('from a draft', () => {
     expect(await screen.findByText(/The recording is kept/)).toBeOnTheScreen();
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByLabelText('The real word')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('The real word')).not.toBeOnTheScreen());
     expect(await listDrafts(device.journal, device.profileId)).toHaveLength(1);
   });
 

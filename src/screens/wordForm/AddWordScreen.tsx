@@ -28,7 +28,7 @@ function AddWordForm({
 }): ReactNode {
   const { journal } = useApplication();
   const today = useToday();
-  const askAboutDuplicate = useDuplicateSheet();
+  const { askAboutDuplicate, isAsking } = useDuplicateSheet();
   const { runWithinLimits } = usePaywall();
   const [recordId] = useState(() => journal.cryptography.createId());
   const profileId = profile.id;
@@ -63,6 +63,7 @@ function AddWordForm({
         photoMediaId: null,
       }}
       onSave={saveWord}
+      isAsking={isAsking}
     >
       <WordFields profile={profile} />
     </EntryForm>

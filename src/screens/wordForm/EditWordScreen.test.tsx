@@ -33,7 +33,7 @@ async function openEditForm(otherCorrectWord = 'noodle') {
 
 async function saveForm() {
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByLabelText('The real word')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('The real word')).not.toBeOnTheScreen());
 }
 
 test('acceptance 9: an edited meaning shows in History with its old and new values', async () => {
@@ -80,7 +80,7 @@ test('renaming to an existing word asks, and "Save anyway" keeps both', async ()
   await pressButton('Save');
   await pressButton('Save anyway');
 
-  await waitFor(() => expect(screen.queryByLabelText('The real word')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('The real word')).not.toBeOnTheScreen());
   const words = await listStoredWords(journal, profileId);
   expect(words.map(({ correctWord }) => correctWord).sort()).toEqual(['Noodle!', 'noodle']);
 });

@@ -23,7 +23,7 @@ const MERGE_NOTE = 'Adding it joins the two into one word, with all their versio
 function EditWordForm({ word, profile }: WordContext): ReactNode {
   const { journal } = useApplication();
   const today = useToday();
-  const askAboutDuplicate = useDuplicateSheet();
+  const { askAboutDuplicate, isAsking } = useDuplicateSheet();
   const { id: versionId, childForm, heardOn, audio } = word.currentVersion;
   const initialValues: WordWithVersionInput = {
     childForm,
@@ -72,6 +72,7 @@ function EditWordForm({ word, profile }: WordContext): ReactNode {
       })}
       initialValues={initialValues}
       onSave={saveWord}
+      isAsking={isAsking}
     >
       <WordFields profile={profile} />
     </EntryForm>

@@ -29,6 +29,7 @@ export function WordFields({ profile }: { profile: ProfileSummary }): ReactNode 
             control={control}
             name="correctWord"
             label="The real word"
+            placeholder="What they mean by it"
             autoCapitalize="none"
             {...createNextKeyProps('meaning')}
           />,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -67,17 +67,25 @@ function DuplicateChoices({ title, profile, duplicate, note, onClose }: Props): 
   );
 }
 
-/** Returns a function that asks what to do about a duplicate. Cancel resolves to undefined. */
-export function useDuplicateSheet(): (
-  options: DuplicateOptions,
-) => Promise<DuplicateChoice | undefined> {
+interface DuplicateSheet {
+  /** Cancel resolves to undefined. */
+  askAboutDuplicate(options: DuplicateOptions): Promise<DuplicateChoice | undefined>;
+  isAsking: boolean;
+}
+
+export function useDuplicateSheet(): DuplicateSheet {
   const showSheet = useSheet();
-  return (options) => {
-    const title = `${options.profile.name} already has this word`;
-    return showSheet<DuplicateChoice>({
-      title,
-      renderContent: (close) => <DuplicateChoices {...options} title={title} onClose={close} />,
-    });
+  const [isAsking, setIsAsking] = useState(false);
+  return {
+    isAsking,
+    askAboutDuplicate(options) {
+      const title = `${options.profile.name} already has this word`;
+      setIsAsking(true);
+      return showSheet<DuplicateChoice>({
+        title,
+        renderContent: (close) => <DuplicateChoices {...options} title={title} onClose={close} />,
+      }).finally(() => setIsAsking(false));
+    },
   };
 }
 

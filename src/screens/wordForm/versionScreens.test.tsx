@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createDraft } from '@/storage/drafts';
 import { getWordDetails } from '@/storage/wordQueries';
@@ -82,7 +82,7 @@ test('a re-recorded version keeps its earlier recording playable in History', as
   await pressButton(/^Edit sketti/);
   await pressButton('Retake');
   await screen.findByRole('button', { name: 'Stop recording' });
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await screen.findByText(/^0:00\.[5-9]$/);
   await pressButton('Stop recording');
   await pressButton('Keep');
   await pressButton('Save');
@@ -92,6 +92,32 @@ test('a re-recorded version keeps its earlier recording playable in History', as
 
   await waitFor(() => expect(services.player.state.isPlaying).toBe(true));
   expect(services.player.state.uri).toContain(audio.mediaId);
+});
+
+test('a current version without audio offers to add a recording to itself', async () => {
+  await openDetails();
+  await pressButton('Add a recording');
+
+  expect(await screen.findByRole('button', { name: 'Record how it sounds' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('How Mila says it')).toHaveDisplayValue('pasketti');
+});
+
+test('a trim is stored with the version and listed in History', async () => {
+  const { journal, wordId } = await openDetails({ hasSecondVersion: false });
+  await pressButton(/^Edit sketti/);
+  await pressButton('Recording options');
+  await pressButton('Trim');
+  fireEvent(await screen.findByLabelText('Start'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryByLabelText('Start')).not.toBeOnTheScreen());
+  await pressButton('Save');
+  await openHistoryTab();
+
+  expect(await screen.findByText('Recording trimmed')).toBeOnTheScreen();
+  const word = await getWordDetails(journal, wordId);
+  expect(word?.currentVersion.audio?.trimStartMs).toBeGreaterThan(0);
 });
 
 test('a deleted version leaves the timeline, and Undo brings it back', async () => {
