@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { failDatabaseWrites } from '../support/journal';
 import { openApp } from '../support/openApp';
 import {
   attachFixture,
@@ -7,6 +8,7 @@ import {
   getButton,
   measurePlayback,
   recordTake,
+  waitForTakeDuration,
 } from '../support/recording';
 
 const MIN_SPEECH_PEAK = 0.05;
@@ -67,7 +69,7 @@ test('acceptance 5: a recording stops by itself at 60 s and plays back at about 
 test('a swipe-down ends the take, which is still there after a reload', async ({ page }) => {
   await createChild(page);
   await getButton(page, 'Record').click();
-  await expect(page.getByRole('timer')).toHaveText(/0:0[2-9]/);
+  await waitForTakeDuration(page, 2);
   await page.getByRole('heading', { name: 'Listening to Mila' }).hover();
   await page.mouse.down();
   await page.mouse.move(195, 800, { steps: 10 });
@@ -78,6 +80,24 @@ test('a swipe-down ends the take, which is still there after a reload', async ({
   await getButton(page, '1 recording to name').click();
   const output = await measurePlayback(page, /^Play the recording/);
   expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
+});
+
+test('a take that could not be saved is a draft after the next launch', async ({ page }) => {
+  await createChild(page);
+  await expect(getButton(page, 'Record')).toBeVisible();
+  const wordListUrl = page.url();
+  await getButton(page, 'Record').click();
+  await waitForTakeDuration(page, 2);
+  await failDatabaseWrites(page);
+  await getButton(page, 'Stop recording').click();
+  await expect(page.getByText('Not saved yet')).toBeVisible();
+
+  await page.goto(wordListUrl);
+  await getButton(page, '1 recording to name').click();
+  const output = await measurePlayback(page, /^Play the recording/);
+  expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
+  const storedSeconds = Number(await page.getByRole('slider').getAttribute('aria-valuemax'));
+  expect(Math.abs(storedSeconds - output.durationSeconds)).toBeLessThan(1.1);
 });
 
 test('an attached file plays only between the dragged trim handles', async ({ page }) => {

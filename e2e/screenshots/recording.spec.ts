@@ -68,7 +68,7 @@ test('a denied microphone', async ({ page, context }) => {
   await context.grantPermissions([]);
   await openWordList(page);
   await getButton(page, 'Record').click();
-  await captureState(page, 'The microphone is off', 'recorder-denied');
+  await captureState(page, 'Microphone is off', 'recorder-denied');
   await getButton(page, 'Continue without audio').click();
   await captureState(page, /will be saved without audio/, 'recording-card-denied');
 });

@@ -4,6 +4,7 @@ export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export async function waitForTakeDuration(page: Page, secondCount: number) {
+  // The timer reads `0:07.4`.
   const readSeconds = async () => Number((await page.getByRole('timer').innerText()).slice(2));
   await expect
     .poll(readSeconds, { intervals: [100], timeout: (secondCount + 15) * 1000 })

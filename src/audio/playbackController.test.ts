@@ -62,6 +62,14 @@ test('a finished item replays from its start', async () => {
   expect(player.state).toMatchObject({ isPlaying: true, positionMs: 0 });
 });
 
+test('an item scrubbed to its end plays from its start', async () => {
+  const { playback, player, toggle, first } = await setUp();
+  playback.seek(first, 3000);
+  await runPoll();
+  await toggle(first);
+  expect(player.state).toMatchObject({ isPlaying: true, positionMs: 0 });
+});
+
 test('only the trim range plays', async () => {
   const { player, toggle, first, getState } = await setUp();
   await toggle({ id: 'trimmed', audio: { ...first.audio, trimStartMs: 500, trimEndMs: 2000 } });
@@ -124,6 +132,19 @@ test('a sequence skips missing files and reports them once', async () => {
 
   expect(getState()).toMatchObject({ item: first, isPlaying: true });
   expect([...failures]).toEqual([{ reason: 'missing' }]);
+});
+
+test('a sequence gives up when the player refuses every item', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const { playback, player, first, getState } = await setUp();
+  const play = jest.spyOn(player, 'play').mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  playback.playSequence('all', Array(100).fill(first));
+  await runPoll();
+
+  expect(play).toHaveBeenCalledTimes(3);
+  expect(getState()).toMatchObject({ sequenceId: null, failure: { reason: 'unplayable' } });
 });
 
 test('a page that arrives after stop does not play', async () => {

@@ -11,6 +11,10 @@ import { hasSameTrim } from './trimRange';
 const POLL_INTERVAL_MS = 40;
 /** Polls without sound after which the system, not a seek, is taken to have paused playback. */
 const MAX_SILENT_POLL_COUNT = 25;
+/** Several unplayable items in a row mean that the player is unavailable, as during a call. */
+const MAX_UNPLAYABLE_COUNT = 3;
+/** A position this close to the end resumes from the start. */
+const END_MARGIN_MS = 100;
 
 export interface PlaybackItem {
   /** Identifies the control that plays it; unique on its screen. */
@@ -55,6 +59,8 @@ interface Sequence {
   remainingItems: PlaybackItem[];
   loadMore?: () => Promise<PlaybackItem[]>;
   hasReportedFailure: boolean;
+  /** Since the last item that played to its end. */
+  unplayableCount: number;
 }
 
 const IDLE_STATE = {
@@ -107,14 +113,18 @@ export function createPlaybackController(
 
   function handleFailure(reason: PlaybackFailureReason): void {
     if (!sequence?.hasReportedFailure) store.setState({ failure: { reason } });
-    if (!sequence) return stop();
+    if (sequence && reason === 'unplayable') sequence.unplayableCount += 1;
+    if (!sequence || sequence.unplayableCount >= MAX_UNPLAYABLE_COUNT) return stop();
     sequence.hasReportedFailure = true;
     loadedMediaId = null;
     void playNextItem(sequence);
   }
 
   function handleEnd(): void {
-    if (sequence) return void playNextItem(sequence);
+    if (sequence) {
+      sequence.unplayableCount = 0;
+      return void playNextItem(sequence);
+    }
     pause();
     store.setState({ positionMs: 0 });
   }
@@ -191,9 +201,12 @@ export function createPlaybackController(
     toggle(item) {
       haptics.play('light');
       if (!isSameItem(store.getState().item, item)) stop();
-      const { isPlaying, positionMs } = store.getState();
-      if (isPlaying) pause();
-      else void activateItem(item, { positionMs, isPlaying: true });
+      const { isPlaying, positionMs, fileDurationMs } = store.getState();
+      if (isPlaying) return pause();
+      // A player that starts at the end may never report that it finished.
+      const endMs = item.audio.trimEndMs ?? (fileDurationMs || Infinity);
+      const isAtEnd = getStartMs(item) + positionMs > endMs - END_MARGIN_MS;
+      void activateItem(item, { positionMs: isAtEnd ? 0 : positionMs, isPlaying: true });
     },
     seek(item, positionMs) {
       if (!isSameItem(store.getState().item, item)) stop();
@@ -202,7 +215,7 @@ export function createPlaybackController(
     playSequence(sequenceId, items, loadMore) {
       haptics.play('light');
       stop();
-      sequence = { remainingItems: items, loadMore, hasReportedFailure: false };
+      sequence = { remainingItems: items, loadMore, hasReportedFailure: false, unplayableCount: 0 };
       store.setState({ sequenceId, isPlaying: true });
       void playNextItem(sequence);
     },

@@ -1,6 +1,7 @@
 import { getPlaybackRange } from '@/domain/recording';
 import type { Recording } from '@/domain/types';
 
+export const TRIM_STEP_MS = 100;
 const MIN_TRIMMED_DURATION_MS = 300;
 
 export type TrimEdge = 'start' | 'end';

@@ -62,6 +62,7 @@ export const iconSymbols = {
   sort: ['arrow.up.arrow.down', 'swap_vert'],
   sortAlphabetical: ['textformat.abc', 'sort_by_alpha'],
   storage: ['internaldrive', 'storage'],
+  subtract: ['minus', 'remove'],
   swap: ['arrow.left.arrow.right', 'swap_horiz'],
   sync: ['arrow.triangle.2.circlepath', 'sync'],
   trash: ['trash', 'delete'],

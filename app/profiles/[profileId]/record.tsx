@@ -5,5 +5,5 @@ import { RecorderScreen } from '@/screens/recorder/RecorderScreen';
 
 export default function RecordRoute(): ReactNode {
   const { profileId } = useLocalSearchParams<{ profileId: string }>();
-  return <RecorderScreen profileId={profileId} />;
+  return <RecorderScreen key={profileId} profileId={profileId} />;
 }

@@ -15,8 +15,10 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Notice } from '../Notice';
 import { showToast } from '../toast';
+import { InlinePlayer } from './InlinePlayer';
 import { LiveRecorder } from './LiveRecorder';
-import { TakeReview } from './TakeReview';
+import { PreviewControls } from './PreviewControls';
+import { TALL_WAVEFORM_HEIGHT } from './WaveformBand';
 
 const FAILURE_MESSAGES: Record<Exclude<RecordingFailure, 'saveFailed'>, string> = {
   permissionDenied: 'Lellow isn’t allowed to use the microphone. Turn it on in Settings.',
@@ -68,7 +70,7 @@ export function RecorderPanel(props: Props): ReactNode {
   if (failure === 'saveFailed') {
     return (
       <EmptyState
-        icon="storage"
+        icon="warning"
         title="Not saved yet"
         message="The recording is still here, but it couldn’t be added to the journal. Check that this phone has free space, then try again."
       >
@@ -79,6 +81,8 @@ export function RecorderPanel(props: Props): ReactNode {
 
   if (draft) {
     const endMessage = endReason && END_MESSAGES[endReason];
+    const item = { id: 'recorder-take', audio: draft.audio };
+    const playerProps = { item, color, label: 'the new recording' };
     return (
       <>
         {failure && (
@@ -89,14 +93,13 @@ export function RecorderPanel(props: Props): ReactNode {
           />
         )}
         {!failure && endMessage && <Notice message={endMessage} />}
-        <TakeReview
-          audio={draft.audio}
-          color={color}
-          onKeep={() => onKeep(draft)}
-          onRetake={controller.start}
-        >
-          {renderTakeActions?.(draft)}
-        </TakeReview>
+        <InlinePlayer {...playerProps} height={TALL_WAVEFORM_HEIGHT} />
+        {renderTakeActions?.(draft)}
+        <PreviewControls
+          {...playerProps}
+          secondaryAction={{ label: 'Retake', onPress: controller.start }}
+          primaryAction={{ label: 'Keep', onPress: () => onKeep(draft) }}
+        />
       </>
     );
   }
@@ -106,7 +109,7 @@ export function RecorderPanel(props: Props): ReactNode {
     return (
       <EmptyState
         icon="microphoneOff"
-        title="The microphone is off"
+        title="Microphone is off"
         message="Lellow needs it to keep your child’s voice, and listens only while you record. You can turn it on in Settings."
       >
         <Button label="Open settings" onPress={() => void device.openSettings()} />

@@ -27,14 +27,14 @@ async function setUpForm() {
 }
 
 const waitForSheetToClose = () =>
-  waitFor(() => expect(screen.queryByText('Listening to Mila')).toBeNull());
+  waitFor(() => expect(screen.queryByText('New recording')).toBeNull());
 
 test('acceptance 6: with the microphone denied, a word saves without audio, with an explanation', async () => {
   const { services, openRoute, saveWord } = await setUpForm();
   Object.assign(services.recorder.state, { permission: 'undetermined', promptResult: 'denied' });
   openRoute('/words/new');
   await pressButton(RECORD_LABEL);
-  expect(await screen.findByText('The microphone is off')).toBeOnTheScreen();
+  expect(await screen.findByText('Microphone is off')).toBeOnTheScreen();
   await pressButton('Continue without audio');
 
   expect(await screen.findByText(/will be saved without audio/)).toBeOnTheScreen();

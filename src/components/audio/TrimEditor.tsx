@@ -1,17 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { hasSameTrim, moveTrimEdge, resetTrim, type TrimEdge } from '@/audio/trimRange';
-import { formatPrecisePosition } from '@/domain/formatting';
 import { decodeLevels, getPlaybackRange } from '@/domain/recording';
 import type { ProfileColor, Recording } from '@/domain/types';
-import { useItemPositionMs, usePlayback, useStopPlaybackOnUnmount } from '@/hooks/usePlayback';
-import { createStyles, sizes, spacing, useProfilePalette } from '@/theme';
+import { useItemPositionMs, usePlayback } from '@/hooks/usePlayback';
+import { createStyles, useProfilePalette } from '@/theme';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { PlayButton } from './PlayButton';
+import { PreviewControls } from './PreviewControls';
 import { HANDLE_OUTSET, TrimHandle } from './TrimHandle';
+import { TrimStepper } from './TrimStepper';
 import { TALL_WAVEFORM_HEIGHT, WaveformBand } from './WaveformBand';
 import { WaveformBars } from './WaveformBars';
 
@@ -23,19 +22,6 @@ interface Props {
   onDone: (audio: Recording) => void;
 }
 
-function RangeTime({ label, positionMs }: { label: string; positionMs: number }): ReactNode {
-  return (
-    <View aria-hidden>
-      <AppText variant="caption" color="textMuted" isCentered>
-        {label}
-      </AppText>
-      <AppText variant="heading" isTabular isCentered>
-        {formatPrecisePosition(positionMs)}
-      </AppText>
-    </View>
-  );
-}
-
 export function TrimEditor({ initialAudio, color, onDone }: Props): ReactNode {
   const styles = useStyles();
   const palette = useProfilePalette(color);
@@ -43,7 +29,6 @@ export function TrimEditor({ initialAudio, color, onDone }: Props): ReactNode {
   const previewPositionMs = useItemPositionMs(PREVIEW_ITEM_ID);
   const [audio, setAudio] = useState(initialAudio);
   const [trackWidth, setTrackWidth] = useState(1);
-  useStopPlaybackOnUnmount(PREVIEW_ITEM_ID);
   const { durationMs } = audio;
   const { startMs, endMs } = getPlaybackRange(audio);
   const getX = (positionMs: number): number =>
@@ -54,16 +39,12 @@ export function TrimEditor({ initialAudio, color, onDone }: Props): ReactNode {
     setAudio(nextAudio);
   }
 
-  const renderHandle = (edge: TrimEdge, positionMs: number): ReactNode => (
-    <TrimHandle
-      edge={edge}
-      positionMs={positionMs}
-      durationMs={durationMs}
-      trackWidth={trackWidth}
-      palette={palette}
-      onMove={(targetMs) => changeAudio(moveTrimEdge(audio, edge, targetMs))}
-    />
-  );
+  const getEdgeProps = (edge: TrimEdge): ComponentProps<typeof TrimStepper> => ({
+    edge,
+    positionMs: edge === 'start' ? startMs : endMs,
+    onMove: (positionMs) => changeAudio(moveTrimEdge(audio, edge, positionMs)),
+  });
+  const trackProps = { durationMs, trackWidth, palette };
 
   const selectionStyle = {
     left: getX(startMs),
@@ -88,29 +69,26 @@ export function TrimEditor({ initialAudio, color, onDone }: Props): ReactNode {
         {previewPositionMs > 0 && (
           <View style={[styles.playhead, { left: getX(startMs + previewPositionMs) }]} />
         )}
-        {renderHandle('start', startMs)}
-        {renderHandle('end', endMs)}
+        <TrimHandle {...getEdgeProps('start')} {...trackProps} />
+        <TrimHandle {...getEdgeProps('end')} {...trackProps} />
       </WaveformBand>
-      <View style={styles.controls}>
-        <RangeTime label="Start" positionMs={startMs} />
-        <PlayButton
-          item={{ id: PREVIEW_ITEM_ID, audio }}
-          color={color}
-          label="the trimmed recording"
-          variant="filled"
-          size={sizes.button}
-        />
-        <RangeTime label="End" positionMs={endMs} />
+      <View style={styles.steppers}>
+        <TrimStepper {...getEdgeProps('start')} />
+        <TrimStepper {...getEdgeProps('end')} />
       </View>
       <AppText variant="secondary" color="textMuted" isCentered>
         Drag the handles around the word. The whole recording is kept, so you can undo this later.
       </AppText>
-      <Button label="Done" onPress={() => onDone(audio)} />
-      <Button
-        label="Reset"
-        variant="plain"
-        isDisabled={hasSameTrim(audio, resetTrim(audio))}
-        onPress={() => changeAudio(resetTrim(audio))}
+      <PreviewControls
+        item={{ id: PREVIEW_ITEM_ID, audio }}
+        color={color}
+        label="the trimmed recording"
+        secondaryAction={{
+          label: 'Reset',
+          isDisabled: hasSameTrim(audio, resetTrim(audio)),
+          onPress: () => changeAudio(resetTrim(audio)),
+        }}
+        primaryAction={{ label: 'Done', onPress: () => onDone(audio) }}
       />
     </>
   );
@@ -126,10 +104,5 @@ const useStyles = createStyles((colors) => ({
     width: 2,
     backgroundColor: colors.textPrimary,
   },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.medium,
-  },
+  steppers: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

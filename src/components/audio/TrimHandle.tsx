@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { TrimEdge } from '@/audio/trimRange';
+import { TRIM_STEP_MS, type TrimEdge } from '@/audio/trimRange';
 import { formatPrecisePosition } from '@/domain/formatting';
 import { radii, sizes, type ProfilePalette } from '@/theme';
 
 import { createSliderProps } from './sliderAccessibility';
+import { TRIM_EDGE_LABELS } from './TrimStepper';
 
 /** Most of a handle's touch target lies outside the range, so close handles stay separable. */
 export const HANDLE_OUTSET = 28;
 const GRIP_WIDTH = 16;
-const MIN_STEP_MS = 100;
 const MAX_STEP_COUNT = 120;
 
 interface Props {
@@ -29,10 +29,9 @@ export function TrimHandle(props: Props): ReactNode {
   const [dragOriginMs, setDragOriginMs] = useState<number | null>(null);
   const isStart = edge === 'start';
   const offset = ((isStart ? positionMs : durationMs - positionMs) / durationMs) * trackWidth;
-  const stepMs = Math.max(MIN_STEP_MS, durationMs / MAX_STEP_COUNT);
+  const stepMs = Math.max(TRIM_STEP_MS, durationMs / MAX_STEP_COUNT);
 
   const gesture = Gesture.Pan()
-    .withTestId(`trim-${edge}`)
     .runOnJS(true)
     .minDistance(0)
     .onBegin(() => setDragOriginMs(positionMs))
@@ -45,7 +44,7 @@ export function TrimHandle(props: Props): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         {...createSliderProps({
-          label: isStart ? 'Start' : 'End',
+          label: TRIM_EDGE_LABELS[edge],
           value: positionMs,
           maxValue: durationMs,
           valueText: formatPrecisePosition(positionMs),

@@ -4,7 +4,13 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-import { BAR_PITCH, BAR_WIDTH, buildBarsPath, fitLevels } from './waveformGeometry';
+import {
+  BAR_PITCH,
+  BAR_STROKE_WIDTH,
+  buildBarsPath,
+  fitLevels,
+  takeLatestLevels,
+} from './waveformGeometry';
 
 const PROGRESS_BAR_HEIGHT = 4;
 
@@ -29,12 +35,13 @@ export function WaveformBars(props: Props): ReactNode {
   const barCount = Math.floor(width / BAR_PITCH);
 
   function renderBars(allLevels: number[]): ReactNode {
-    const barLevels = isLive ? allLevels.slice(-barCount) : fitLevels(allLevels, barCount);
+    const barLevels = (isLive ? takeLatestLevels : fitLevels)(allLevels, barCount);
+    const endIndex = isLive ? allLevels.length : tintEnd * barCount;
     const isTinted = (index: number): boolean =>
-      index + 0.5 >= tintStart * barCount && index + 0.5 <= tintEnd * barCount;
+      index + 0.5 >= tintStart * barCount && index + 0.5 <= endIndex;
     const inactivePath = buildBarsPath(barLevels, height, (index) => !isTinted(index));
     return (
-      <G strokeWidth={BAR_WIDTH}>
+      <G strokeWidth={BAR_STROKE_WIDTH}>
         <Path d={inactivePath} stroke={inactiveColor} />
         <Path d={buildBarsPath(barLevels, height, isTinted)} stroke={tintColor} />
       </G>

@@ -21,7 +21,7 @@ export function useRecorderSheet(): (options: RecorderSheetOptions) => Promise<v
       if (draft && draft !== previousState.draft) onTakeStored(draft.audio);
     });
     await showSheet({
-      title: `Listening to ${profile.name}`,
+      title: 'New recording',
       hasHeader: true,
       renderContent: (close) => (
         <RecorderPanel

@@ -83,7 +83,9 @@ test('Reset restores the whole recording', async () => {
   const { openRoute } = await setUpDraft();
   openRoute('/drafts');
   await pressButton(/^Trim the recording/);
-  await adjustSlider('End', 'decrement');
+  await pressButton('End earlier');
+  expect(screen.getByRole('slider', { name: 'End' })).toHaveAccessibilityValue({ text: '0:02.9' });
+
   await pressButton('Reset');
   expect(screen.getByRole('slider', { name: 'End' })).toHaveAccessibilityValue({ text: '0:03.0' });
 });

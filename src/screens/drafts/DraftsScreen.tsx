@@ -24,7 +24,7 @@ function DraftList({ profile, drafts }: { profile: ProfileSummary; drafts: Draft
       <EmptyState
         icon="check"
         title="Nothing left to name"
-        message="When you record in a hurry, the recording waits here until you add the word."
+        message="Anything you record in a hurry waits here until you add the word."
       >
         <Button label="Back to the words" onPress={goBack} />
       </EmptyState>,

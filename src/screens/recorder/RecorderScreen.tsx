@@ -1,7 +1,9 @@
 import { router, type Href } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import type { RecordingController } from '@/audio/recordingController';
 import { RecorderPanel } from '@/components/audio/RecorderPanel';
 import { Button } from '@/components/Button';
 import { goBack } from '@/components/navigation';
@@ -17,9 +19,12 @@ import { spacing } from '@/theme';
 import { getChooseWordRoute, getNewWordRoute } from '../drafts/draftRoutes';
 import { useDiscardConfirmation } from '../drafts/useDiscardConfirmation';
 
-function ProfileRecorder({ profile }: { profile: ProfileSummary }): ReactNode {
-  const createController = useRecordingControllerFactory();
-  const [controller] = useState(() => createController({ profileId: profile.id }));
+interface Props {
+  profile: ProfileSummary;
+  controller: RecordingController;
+}
+
+function ProfileRecorder({ profile, controller }: Props): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
   const isTakeHandledRef = useRef(false);
 
@@ -29,7 +34,7 @@ function ProfileRecorder({ profile }: { profile: ProfileSummary }): ReactNode {
       void controller.stop('interrupted').then(() => {
         const { draft, failure } = controller.store.getState();
         if (!draft || failure === 'saveFailed' || isTakeHandledRef.current) return;
-        showToast('Recording kept. Name it whenever you like.');
+        showToast('Recording kept, to name later');
       }),
     [controller],
   );
@@ -81,11 +86,14 @@ function ProfileRecorder({ profile }: { profile: ProfileSummary }): ReactNode {
 /** Starts recording as it opens. The word limit applies only later, when a word is saved. */
 export function RecorderScreen({ profileId }: { profileId: string }): ReactNode {
   const profileQuery = useProfile(profileId);
-  const name = profileQuery.data?.name;
+  const createController = useRecordingControllerFactory();
+  const [controller] = useState(() => createController({ profileId }));
+  const isIdle = useStore(controller.store, ({ phase }) => phase === 'idle');
+  const title = isIdle ? 'New recording' : `Listening to ${profileQuery.data?.name}`;
   return (
-    <BottomSheet title={name ? `Listening to ${name}` : 'Record'} onClose={goBack}>
+    <BottomSheet title={title} onClose={goBack}>
       <QueryState query={profileQuery}>
-        {(profile) => <ProfileRecorder profile={profile} />}
+        {(profile) => <ProfileRecorder profile={profile} controller={controller} />}
       </QueryState>
     </BottomSheet>
   );
