@@ -2,8 +2,8 @@ import { fileTypeFromBuffer } from 'file-type';
 
 export type MediaContentType = 'audio/mp4' | 'image/jpeg';
 
-/** Recorders also write audio under the generic MP4 brands, which file-type calls video. */
-const MP4_MIME_TYPES = ['audio/mp4', 'audio/x-m4a', 'video/mp4'];
+/** Recorders also write audio under brands that file-type calls video, such as mp42 and 3gp4. */
+const MP4_MIME_TYPE_PATTERN = /^(audio|video)\/(mp4|x-m4[av]|3gpp2?|quicktime)$/;
 const TRACK_HANDLER_PATH = ['moov', 'trak', 'mdia', 'hdlr'];
 const HANDLER_TYPE_OFFSET = 8;
 
@@ -42,6 +42,6 @@ export async function detectContentType(content: Buffer): Promise<MediaContentTy
   // Both signatures are in the first bytes; a longer sample would run parsers of other formats.
   const fileType = await fileTypeFromBuffer(content.subarray(0, 32)).catch(() => undefined);
   if (fileType?.mime === 'image/jpeg') return 'image/jpeg';
-  const isMp4 = fileType !== undefined && MP4_MIME_TYPES.includes(fileType.mime);
+  const isMp4 = fileType !== undefined && MP4_MIME_TYPE_PATTERN.test(fileType.mime);
   return isMp4 && !hasVideoTrack(content) ? 'audio/mp4' : undefined;
 }

@@ -45,6 +45,16 @@ describe('an upload', () => {
     },
   );
 
+  it.each(['3gp4', '3g2a', 'M4B ', 'M4V ', 'qt  ', 'dash'])(
+    'of audio with the brand "%s" is served as audio',
+    async (brand) => {
+      const content = Buffer.from(readFixture('tone.m4a'));
+      content.write(brand, 8, 'latin1');
+      await owner.upload(id, content).expect(200);
+      await owner.download(id).expect('content-type', 'audio/mp4');
+    },
+  );
+
   it.each([
     ['video', readFixture('video.mp4')],
     ['PNG', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
