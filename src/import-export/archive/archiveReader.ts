@@ -34,9 +34,9 @@ function assertSafePath(path: string): void {
   }
 }
 
-function parseJson(text: string): unknown {
+function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(strFromU8(bytes));
   } catch {
     return undefined;
   }
@@ -48,27 +48,23 @@ function validateJson<Value>(schema: z.ZodType<Value>, json: unknown, path: stri
   return data;
 }
 
-/** Packing an unpacked archive again usually puts everything inside one more directory. */
 async function readManifest(
-  entries: ZipEntry[],
+  [entry, ...otherEntries]: ZipEntry[],
   readEntry: (entry: ZipEntry) => Promise<Uint8Array>,
 ): Promise<Manifest> {
-  const [entry, ...otherEntries] = entries.filter(
-    ({ name }) => name.split(/[/\\]/).pop() === MANIFEST_NAME,
-  );
   if (!entry) throw new ArchiveError('foreignZip', `${MANIFEST_NAME} is missing`);
   const bytes = await readEntry(entry);
-  const text = strFromU8(bytes);
-  const isIntact = calculateCrc32(bytes) === entry.crc32;
-  if (isIntact && !text.includes(`"${FORMAT_NAME}"`)) {
+  if (calculateCrc32(bytes) !== entry.crc32) {
+    throw new ArchiveError('damaged', `${entry.name} does not match its CRC-32`);
+  }
+  const json = parseJson(bytes);
+  const formatVersion = formatSchema.safeParse(json).data?.formatVersion;
+  if (formatVersion === undefined) {
     throw new ArchiveError('foreignZip', `${entry.name} lacks format ${FORMAT_NAME}`);
   }
-  if (!isIntact) throw new ArchiveError('damaged', `${entry.name} does not match its CRC-32`);
   if (otherEntries.length > 0) {
     throw new ArchiveError('multipleArchives', `There are ${otherEntries.length + 1} manifests`);
   }
-  const json = parseJson(text);
-  const { formatVersion } = validateJson(formatSchema, json, entry.name);
   if (formatVersion > FORMAT_VERSION) {
     throw new ArchiveError('newerFormat', `formatVersion ${formatVersion} > ${FORMAT_VERSION}`);
   }
@@ -79,12 +75,16 @@ const getContentKey = ({ byteCount, crc32 }: ZipEntry | ArchiveFile): string =>
   `${byteCount}:${crc32}`;
 
 /** Files are found by content, because other ZIP tools re-encode or replace non-ASCII names. */
-function groupByContent(entries: ZipEntry[]): Map<string, ZipEntry[]> {
+async function groupByContent(
+  entries: ZipEntry[],
+  yieldIfDue: Yielder,
+): Promise<Map<string, ZipEntry[]>> {
   const groups = new Map<string, ZipEntry[]>();
   for (const entry of entries) {
     const group = groups.get(getContentKey(entry));
     if (group) group.push(entry);
     else groups.set(getContentKey(entry), [entry]);
+    await yieldIfDue();
   }
   return groups;
 }
@@ -98,9 +98,15 @@ export async function openArchive(
   const readEntry = (entry: ZipEntry): Promise<Uint8Array> =>
     readZipEntry(zipFile, entry, yieldIfDue);
   const entries = await listZipEntries(zipFile, yieldIfDue);
-  for (const { name } of entries) assertSafePath(name);
-  const manifest = await readManifest(entries, readEntry);
-  const entriesByContent = groupByContent(entries);
+  const manifestEntries: ZipEntry[] = [];
+  for (const entry of entries) {
+    assertSafePath(entry.name);
+    // Packing an unpacked archive again usually puts everything inside one more directory.
+    if (entry.name.split(/[/\\]/).pop() === MANIFEST_NAME) manifestEntries.push(entry);
+    await yieldIfDue();
+  }
+  const manifest = await readManifest(manifestEntries, readEntry);
+  const entriesByContent = await groupByContent(entries, yieldIfDue);
 
   function findCandidates(file: ArchiveFile): ZipEntry[] {
     assertSafePath(file.path);
@@ -121,7 +127,7 @@ export async function openArchive(
     manifest,
     readFile,
     async readPage(file) {
-      const json = parseJson(strFromU8(await readFile(file)));
+      const json = parseJson(await readFile(file));
       const page = validateJson(manifestPageSchema, json, file.path);
       page.files.forEach(findCandidates);
       return page;

@@ -5,7 +5,7 @@ import { getMediaPath, type MediaReference } from '@/domain/media';
 import { isProfileSynced } from '@/storage/archiveRecords';
 import type { Journal } from '@/storage/Journal';
 import { deleteReleasedMedia, releaseMedia } from '@/storage/mediaFiles';
-import { requireProfile } from '@/storage/profileQueries';
+import { findProfile, requireProfile } from '@/storage/profileQueries';
 
 import { createYielder, type Yielder } from '../createYielder';
 import { runInTemporaryDirectory, type TransferOptions } from '../temporaryFiles';
@@ -20,6 +20,7 @@ const RELEASE_BATCH_FILE_COUNT = 500;
 export interface ArchiveImport extends ImportCounts, Pick<Manifest, 'partNumber' | 'isLastPart'> {
   profileId: string;
   profileName: string;
+  isNewProfile: boolean;
   /** Recordings and photos that this device lacked. */
   addedFileCount: number;
 }
@@ -93,6 +94,7 @@ function commitArchive(
       throw new JournalError('notFound', `Profile ${profileId} changed during the import`);
     }
     const target = { profileId, idOffset, isSynced: await isProfileSynced(session, profileId) };
+    const isNewProfile = (await findProfile(session, profileId)) === null;
     const replacedAvatar = await storeArchivedProfile(journal, session, target, manifest.profile);
     await releaseMedia(journal, session, replacedAvatar);
     releasedMedia.push(...replacedAvatar);
@@ -114,15 +116,18 @@ function commitArchive(
     }
     const { name: profileName } = await requireProfile(session, profileId);
     const { partNumber, isLastPart } = manifest;
-    return { ...totals, profileId, profileName, partNumber, isLastPart };
+    return { ...totals, profileId, profileName, isNewProfile, partNumber, isLastPart };
   });
 }
 
-/** Deletes the files that no record uses and clears the marks. It ignores a cancellation. */
-async function settleMedia(journal: Journal, references: MediaReference[]): Promise<void> {
+/** It ignores a cancellation, because it also runs to undo one. */
+async function forEachBatch(
+  references: MediaReference[],
+  visit: (batch: MediaReference[]) => Promise<void>,
+): Promise<void> {
   const yieldIfDue = createYielder();
   for (let offset = 0; offset < references.length; offset += RELEASE_BATCH_FILE_COUNT) {
-    await deleteReleasedMedia(journal, references.slice(offset, offset + RELEASE_BATCH_FILE_COUNT));
+    await visit(references.slice(offset, offset + RELEASE_BATCH_FILE_COUNT));
     await yieldIfDue();
   }
 }
@@ -132,17 +137,22 @@ async function applyArchive(context: ImportContext, staged: StagedArchive): Prom
   const releasedMedia = [...staged.newMedia];
   // If the app ends before the commit, the marks make the next launch delete these files. Unmarked
   // recordings would come back as drafts.
-  await journal.database.write((session) => releaseMedia(journal, session, releasedMedia));
+  await journal.database.write((session) =>
+    forEachBatch(releasedMedia, (batch) => releaseMedia(journal, session, batch)),
+  );
   try {
-    for (const path of staged.newMedia.map(getMediaPath)) {
+    for (const reference of staged.newMedia) {
+      const path = getMediaPath(reference);
       await journal.documents.moveFromUri(await journal.cache.getUri(`${directory}/${path}`), path);
       await yieldIfDue();
     }
     const result = await commitArchive(context, staged, releasedMedia);
     return { ...result, addedFileCount: staged.newMedia.length };
   } finally {
-    // The next launch repeats a failed deletion.
-    await settleMedia(journal, releasedMedia).catch(() => undefined);
+    // Clears the marks and deletes the files that no record uses. The next launch repeats a failure.
+    await forEachBatch(releasedMedia, (batch) => deleteReleasedMedia(journal, batch)).catch(
+      () => undefined,
+    );
   }
 }
 

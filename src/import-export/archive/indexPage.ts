@@ -93,12 +93,12 @@ export function createIndexPage(
   let wordCount = 0;
   let recordingCount = 0;
 
-  function renderArticle(heading: string, headword: Html | null, takes: Take[]): string {
+  function renderArticle(heading: string, takes: Take[], headword?: Html, photo?: Html): string {
     recordingCount += takes.filter(({ path }) => path).length;
     const isNewSection = heading !== headings.at(-1);
     if (isNewSection) headings.push(heading);
     return buildHtml`${isNewSection && buildHtml`<h2 id="section-${headings.length}">${heading}</h2>`}
-<article>${headword}<ol>${takes.map(renderTake)}</ol></article>`.markup;
+<article><div>${headword}<ol>${takes.map(renderTake)}</ol></div>${photo}</article>`.markup;
   }
 
   return {
@@ -108,17 +108,18 @@ export function createIndexPage(
       wordCount += 1;
       const { correctWord, meaning, photoMediaId } = bundle.word;
       const photoUrl = encodePath(getPath(photoMediaId) ?? '');
-      const headword = buildHtml`<div class="headword"><div><h3><bdi>${correctWord}</bdi></h3>
-${meaning && buildHtml`<p class="meaning muted"><bdi>${meaning}</bdi></p>`}</div>
-${photoUrl && buildHtml`<a class="photo" href="${photoUrl}"><img loading="lazy" alt="Photo for ${correctWord}" src="${photoUrl}"></a>`}</div>`;
-      return renderArticle(getSectionLetter(correctWord), headword, takes);
+      const headword = buildHtml`<h3><bdi>${correctWord}</bdi></h3>
+${meaning && buildHtml`<p class="meaning muted"><bdi>${meaning}</bdi></p>`}`;
+      const photo = buildHtml`<a class="photo" href="${photoUrl}"><img loading="lazy" alt="Photo for ${correctWord}" src="${photoUrl}"></a>`;
+      const letter = getSectionLetter(correctWord);
+      return renderArticle(letter, takes, headword, photoUrl ? photo : undefined);
     },
 
     renderDraft({ audio, createdAt }, getPath) {
       const { age, date } = labelDate(toCalendarDate(createdAt));
       const details = joinDetails(age, date);
       const take = { label: 'A recording', details, path: getPath(audio.mediaId), audio };
-      return renderArticle(DRAFTS_HEADING, null, [take]);
+      return renderArticle(DRAFTS_HEADING, [take]);
     },
 
     renderFrame({ avatarPath, partNumber, exportedOn }) {

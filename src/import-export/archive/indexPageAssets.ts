@@ -18,13 +18,18 @@ input { width: 100%; height: 2.75rem; padding: 0 1.125rem; border: 0; border-rad
 @media (hover: hover) { .letters a { flex-basis: 1.5rem; } }
 h2 { margin: 2rem 0.25rem 0.5rem; color: var(--text); font-size: 2rem; }
 article {
-  margin-bottom: 0.75rem; padding: 1rem 1.25rem 0.75rem; border-radius: 1.25rem; background: #fff;
-  content-visibility: auto; contain-intrinsic-size: auto 12rem;
+  display: flex; flex-direction: column-reverse; margin-bottom: 0.75rem; overflow: hidden;
+  border-radius: 1.25rem; background: #fff; content-visibility: auto; contain-intrinsic-size: auto 10rem;
 }
-.headword { display: flex; justify-content: space-between; gap: 1rem; margin-bottom: 0.25rem; }
+article > div { flex: auto; min-width: 0; padding: 1rem 1.25rem 0.75rem; }
 h3 { font-size: 1.25rem; font-weight: 650; }
-.photo { flex: none; margin: 0.25rem 0; }
-.photo img { display: block; width: clamp(5.5rem, 22vw, 8rem); aspect-ratio: 1; border-radius: 0.875rem; }
+ol { margin-top: 0.25rem; }
+.photo img { display: block; width: 100%; aspect-ratio: 3 / 2; }
+@media (min-width: 40rem) {
+  article { flex-direction: row; align-items: flex-start; }
+  .photo { margin: 1.25rem 1.25rem 1.25rem 0; }
+  .photo img { width: 12rem; aspect-ratio: 1; border-radius: 0.875rem; }
+}
 .take { display: flex; align-items: center; gap: 0.875rem; margin: 0 -0.5rem; padding: 0.5rem; border-radius: 1rem; }
 a.take:hover, .playing { background: var(--surface); }
 .take div { flex: 1; min-width: 0; }
@@ -41,6 +46,7 @@ a .button::before {
 a.playing .button { background: var(--accent); }
 a.playing .button::before { height: 0.875rem; margin: 0; border-radius: 3px; background: #fff; clip-path: none; }
 .take svg { flex: none; width: clamp(4rem, 18vw, 7.5rem); stroke: var(--accent); stroke-width: 2.2; stroke-linecap: round; }
+@media (max-width: 26rem) { .take svg { display: none; } }
 #no-match { padding: 3rem 0; text-align: center; }
 #problem { position: fixed; inset: auto 1rem 1rem; max-width: 30rem; margin: auto; padding: 1rem 1.25rem; border-radius: 1rem; background: #111114; color: #fff; }
 footer { padding: 2.5rem 0 3rem; font-size: 0.875rem; text-align: center; }

@@ -77,7 +77,7 @@ export function exportDictionary(
     async function printVolume(isOnlyVolume: boolean): Promise<void> {
       const volumeNumber = isOnlyVolume ? null : volumePaths.length + 1;
       const volume = { profile, avatarDataUri, entries, volumeNumber };
-      const html = renderPrintedDictionary(volume, { style, layout, labelDate });
+      const html = await renderPrintedDictionary(volume, { style, layout, labelDate, yieldIfDue });
       const path = `${directory}/${volumePaths.length}.pdf`;
       await journal.cache.moveFromUri(await printer.renderPdf(html, layout), path);
       volumePaths.push(path);

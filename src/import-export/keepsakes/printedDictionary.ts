@@ -2,6 +2,7 @@ import { formatCount } from '@/domain/formatting';
 import type { Profile, Version, Word } from '@/domain/types';
 import type { PageLayout } from '@/services/printer/Printer';
 
+import type { Yielder } from '../createYielder';
 import { getSectionLetter, type DateLabeler, type KeepsakeStyle } from './dictionary';
 import { buildHtml, type Html } from './html';
 import { LOGO, renderPageStart } from './pageFrame';
@@ -54,13 +55,13 @@ h2 { padding: 20pt 0 4pt; border-bottom: 1.5pt solid var(--accent); color: var(-
 .cover + .entry h2 { padding-top: 0; }
 .row { display: flex; align-items: flex-start; gap: 14pt; padding: 9pt 0; border-bottom: 0.5pt solid #dadadf; }
 .headword { flex: 0 0 27%; }
-h3 { padding-top: 2pt; font-size: 12pt; font-weight: 600; }
-.meaning { margin-top: 2pt; font-size: 8.5pt; font-style: italic; }
+h3 { padding-top: 3pt; font-size: 13pt; font-weight: 600; }
+.meaning { margin-top: 2pt; font-size: 9pt; font-style: italic; }
 .forms { display: flex; flex: 1; flex-wrap: wrap; gap: 7pt 8pt; }
 .forms li { display: flex; gap: 8pt; break-inside: avoid; }
-.forms li:not(:last-child)::after { content: "→"; padding-top: 3pt; color: var(--accent); }
-.forms .form { color: var(--text); font-size: 15pt; }
-.forms .muted { font-size: 8pt; }
+.forms li:not(:last-child)::after { content: "→"; padding-top: 4pt; color: var(--accent); }
+.forms .form { color: var(--text); font-size: 18pt; }
+.forms .muted { font-size: 9pt; }
 .row img { flex: none; width: 84pt; height: 84pt; border-radius: 10pt; }
 `;
 }
@@ -106,20 +107,27 @@ ${photoDataUri && buildHtml`<img alt="" src="${photoDataUri}">`}
 </div></div>`;
 }
 
-export function renderPrintedDictionary(
+export async function renderPrintedDictionary(
   volume: PrintedVolume,
-  options: { style: KeepsakeStyle; layout: PageLayout; labelDate: DateLabeler },
-): string {
-  const { style, layout, labelDate } = options;
-  const letters = volume.entries.map(({ word }) => getSectionLetter(word.correctWord));
-  const entries = volume.entries.map((entry, index) => {
-    const letter = letters[index] ?? null;
-    return renderEntry(entry, letter === letters[index - 1] ? null : letter, labelDate);
-  });
-  const pageStart = renderPageStart(
-    `${volume.profile.name}’s dictionary`,
-    style,
-    buildStyles(layout),
-  );
-  return buildHtml`${pageStart}${renderCover(volume, labelDate)}${entries}</body></html>`.markup;
+  options: {
+    style: KeepsakeStyle;
+    layout: PageLayout;
+    labelDate: DateLabeler;
+    yieldIfDue: Yielder;
+  },
+): Promise<string> {
+  const { style, layout, labelDate, yieldIfDue } = options;
+  const title = `${volume.profile.name}’s dictionary`;
+  const sections = [
+    renderPageStart(title, style, buildStyles(layout)),
+    renderCover(volume, labelDate),
+  ];
+  let previousLetter: string | undefined;
+  for (const entry of volume.entries) {
+    const letter = getSectionLetter(entry.word.correctWord);
+    sections.push(renderEntry(entry, letter === previousLetter ? null : letter, labelDate));
+    previousLetter = letter;
+    await yieldIfDue();
+  }
+  return buildHtml`${sections}</body></html>`.markup;
 }

@@ -41,7 +41,7 @@ function ImportResult({
       )}
       {keptDeletedCount > 0 && (
         <Notice
-          message={`${formatCount(keptDeletedCount, 'entry', 'entries')} that you deleted since stayed in Recently deleted.`}
+          message={`${formatCount(keptDeletedCount, 'entry from this archive is', 'entries from this archive are')} in Recently deleted, where you can restore what you want back.`}
           action={{
             label: 'Open Recently deleted',
             onPress: () => router.push('/settings/recently-deleted'),

@@ -22,13 +22,13 @@ function ExportRows({ profile: { id, name, wordCount } }: { profile: ProfileSumm
       <ListRow
         icon="archive"
         label="Export an archive"
-        description="A backup of everything, which also plays in any browser"
+        description="A full backup that plays in any browser"
         onPress={() => router.push(`/profiles/${id}/archive`)}
       />
       <ListRow
         icon="book"
         label="Print a dictionary"
-        description={wordCount > 0 ? 'A PDF from A to Z, with photos and ages' : 'Add a word first'}
+        description={wordCount > 0 ? 'An A–Z PDF with photos and ages' : 'Add a word first'}
         isDisabled={wordCount === 0}
         onPress={() => router.push(`/profiles/${id}/dictionary`)}
       />
@@ -77,7 +77,7 @@ function TransferOptions({ profiles, archiveImport }: OptionsProps): ReactNode {
           <ListRow
             icon="list"
             label="Import a word list"
-            description={`${selectedProfile.name}’s words from a note or a spreadsheet`}
+            description="From a note or a spreadsheet"
             onPress={() => router.push(`/profiles/${selectedProfile.id}/import-list`)}
           />
         )}

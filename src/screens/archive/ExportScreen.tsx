@@ -49,7 +49,7 @@ function ProfileExport({ profile, format }: { profile: Profile; format: ExportFo
       {query.isError ? (
         <EmptyState
           icon="warning"
-          title={`The ${format} wasn’t made`}
+          title="That didn’t work"
           message={describeError(query.error, 'Your journal is unchanged. Please try again.')}
         >
           <Button label="Try again" onPress={() => void query.refetch()} />

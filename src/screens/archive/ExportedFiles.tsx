@@ -74,7 +74,8 @@ export function ExportedFiles({ result: { files, missingFileCount }, text }: Pro
             description={formatByteCount(file.byteCount)}
             hasChevron={false}
             trailing={hasParts && <Icon name="share" color="primaryColor" />}
-            onPress={hasParts && !shareFile.isPending ? () => openShareSheet(file) : undefined}
+            isDisabled={shareFile.isPending}
+            onPress={hasParts ? () => openShareSheet(file) : undefined}
           />
         ))}
       </ListGroup>

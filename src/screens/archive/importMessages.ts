@@ -11,8 +11,7 @@ interface Outcome {
 const REFUSALS: Record<ArchiveErrorCode, Outcome> = {
   notZip: {
     title: 'That isn’t an archive',
-    message:
-      'Choose the ZIP file that Lellow made. Its name looks like “Mila’s words 2027-01-11.zip”.',
+    message: 'Choose the ZIP file that Lellow made. It’s named after your child.',
   },
   truncated: {
     title: 'This archive is incomplete',
@@ -71,8 +70,9 @@ export function describeImportResult(result: ArchiveImport): Outcome {
       `Added ${formatCount(addedFileCount, 'recording or photo', 'recordings and photos')}.`,
     );
   }
+  if (changes.length === 0 && result.isNewProfile) changes.push('The journal has no words yet.');
   return changes.length > 0
-    ? { title: `${profileName}’s words are here`, message: changes.join(' ') }
+    ? { title: `${profileName}’s words are here`, message: changes.join('\n') }
     : {
         title: 'Nothing new to add',
         message: `${profileName}’s journal has everything in this archive.`,
