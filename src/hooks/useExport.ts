@@ -18,12 +18,12 @@ import { useApplication } from './useApplication';
 import { useDateFormatter } from './useToday';
 import { useTransferProgress } from './useTransferProgress';
 
-export type ExportFormat = 'archive' | 'dictionary';
+export type JournalExportKind = 'archive' | 'dictionary';
 
 /** Starts the export on mount and cancels it on unmount. */
 export function useExport(
   profile: Profile,
-  format: ExportFormat,
+  format: JournalExportKind,
 ): { query: UseQueryResult<ExportResult>; progress: number } {
   const { journal, services } = useApplication();
   const { formatFullDate } = useDateFormatter();

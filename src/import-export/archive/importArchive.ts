@@ -4,7 +4,7 @@ import { JournalError } from '@/domain/JournalError';
 import { getMediaPath, type MediaReference } from '@/domain/media';
 import { isProfileSynced } from '@/storage/archiveRecords';
 import type { Journal } from '@/storage/Journal';
-import { deleteReleasedMedia, releaseMedia } from '@/storage/mediaFiles';
+import { deleteReleasedMedia, hasMediaFile, releaseMedia } from '@/storage/mediaFiles';
 import { findProfile, requireProfile } from '@/storage/profileQueries';
 
 import { createYielder, type Yielder } from '../createYielder';
@@ -57,7 +57,7 @@ async function stageArchive(context: ImportContext, zipPath: string): Promise<St
       const bytes = await archive.readFile(file);
       const reference = { mediaId: shiftId(file.mediaId, idOffset), kind: file.kind };
       const path = getMediaPath(reference);
-      if (!(await journal.documents.getInfo(path))) {
+      if (!(await hasMediaFile(journal, reference))) {
         await journal.cache.writeBytes(`${directory}/${path}`, bytes);
         newMedia.set(path, reference);
       }

@@ -4,6 +4,7 @@ import { getPlaybackDurationMs, getPlaybackRange } from '@/domain/recording';
 import type { Recording, Version } from '@/domain/types';
 import type { SharedFile } from '@/services/sharing/Sharing';
 import type { Journal } from '@/storage/Journal';
+import { hasMediaFile } from '@/storage/mediaFiles';
 import { requireProfile } from '@/storage/profileQueries';
 
 import { sanitizeFileName } from '../fileNames';
@@ -22,14 +23,14 @@ export async function exportRecording(
   { profileId, childForm, heardOn, audio }: RecordedVersion,
   correctWord: string,
 ): Promise<SharedFile | null> {
-  const mediaPath = getMediaPath({ mediaId: audio.mediaId, kind: 'audio' });
-  if (!(await journal.documents.getInfo(mediaPath))) return null;
+  const reference = { mediaId: audio.mediaId, kind: 'audio' } as const;
+  if (!(await hasMediaFile(journal, reference))) return null;
   const profile = await journal.database.read((session) => requireProfile(session, profileId));
   const translation = childForm === correctWord ? '' : ` (${sanitizeFileName(correctWord)})`;
   const title = `${sanitizeFileName(profile.name)} says ${sanitizeFileName(childForm)}`;
   const name = `${title}${translation} ${heardOn}.m4a`;
 
-  const bytes = await journal.documents.readBytes(mediaPath);
+  const bytes = await journal.documents.readBytes(getMediaPath(reference));
   const isTrimmed = getPlaybackDurationMs(audio) < audio.durationMs;
   return runInTemporaryDirectory(journal, 'recording', async (directory) => {
     const path = `${directory}/${name}`;

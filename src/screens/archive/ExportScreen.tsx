@@ -7,7 +7,7 @@ import { goBack } from '@/components/navigation';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import type { Profile } from '@/domain/types';
-import { useExport, type ExportFormat } from '@/hooks/useExport';
+import { useExport, type JournalExportKind } from '@/hooks/useExport';
 import { useProfile } from '@/hooks/useProfiles';
 
 import { ExportedFiles, type ExportedFilesText } from './ExportedFiles';
@@ -17,7 +17,7 @@ interface ExportText extends ExportedFilesText {
   progressTitle: string;
 }
 
-function getExportText(format: ExportFormat, name: string): ExportText {
+function getExportText(format: JournalExportKind, name: string): ExportText {
   if (format === 'dictionary') {
     return {
       icon: 'book',
@@ -40,7 +40,13 @@ function getExportText(format: ExportFormat, name: string): ExportText {
   };
 }
 
-function ProfileExport({ profile, format }: { profile: Profile; format: ExportFormat }): ReactNode {
+function ProfileExport({
+  profile,
+  format,
+}: {
+  profile: Profile;
+  format: JournalExportKind;
+}): ReactNode {
   const { query, progress } = useExport(profile, format);
   const text = getExportText(format, profile.name);
   if (query.data) return <ExportedFiles result={query.data} text={text} />;
@@ -68,7 +74,7 @@ function ProfileExport({ profile, format }: { profile: Profile; format: ExportFo
 
 interface Props {
   profileId: string;
-  format: ExportFormat;
+  format: JournalExportKind;
 }
 
 export function ExportScreen({ profileId, format }: Props): ReactNode {

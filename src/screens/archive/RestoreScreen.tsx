@@ -16,7 +16,7 @@ export function RestoreScreen(): ReactNode {
           <ListRow
             icon="archive"
             label="Choose an archive"
-            description="The ZIP file that you saved from Lellow"
+            description="A ZIP file saved from Lellow"
             isBusy={archiveImport.state.status === 'picking'}
             onPress={archiveImport.start}
           />
