@@ -1,5 +1,6 @@
 import type { Application } from '@/application/createApplication';
 
+import { generateJournal } from './generateJournal';
 import { loadSampleFamily, type SampleFamilyIds } from './sampleFamily/loadSampleFamily';
 import { devClock, type DevClock } from './standIns/devClock';
 import type { FakeBilling } from './standIns/fakeBilling';
@@ -14,6 +15,8 @@ export interface DevControls {
   /** Has its controls only in the browser. A phone delivers real notifications. */
   notifications: FakeNotifications;
   loadSampleFamily(): Promise<SampleFamilyIds>;
+  /** Adds a profile with `wordCount` generated words, and returns its id. */
+  generateProfile(wordCount: number): Promise<string>;
 }
 
 declare global {
@@ -27,5 +30,7 @@ export function createDevControls(application: Application): DevControls {
     billing: application.services.billing as FakeBilling,
     notifications: application.services.notifications as FakeNotifications,
     loadSampleFamily: () => loadSampleFamily(application.journal),
+    generateProfile: async (wordCount) =>
+      (await generateJournal(application.journal, wordCount)).profileId,
   };
 }
