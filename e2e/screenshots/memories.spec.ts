@@ -31,6 +31,14 @@ test('full, playing and with long texts', async ({ page }) => {
   await captureScreen(page, 'memories-long-texts');
 });
 
+test('the banner on the word list', async ({ page }) => {
+  await openApp(page);
+  await loadSampleFamily(page);
+  await page.getByRole('button', { name: /^Mila/ }).click();
+  await expect(page.getByRole('button', { name: /^One year ago/ })).toBeVisible();
+  await captureScreen(page, 'memories-banner');
+});
+
 test('empty', async ({ page }) => {
   await openApp(page, '/memories');
   await expect(page.getByText('No memories yet')).toBeVisible();

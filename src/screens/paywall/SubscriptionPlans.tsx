@@ -21,7 +21,7 @@ interface Props {
 function getPlanLabel(planId: PlanId, { syncMonthly, syncYearly }: ProductCatalog): string {
   if (planId === 'syncMonthly') return 'Monthly';
   const savedPercent = Math.floor(100 * (1 - syncYearly.price / (12 * syncMonthly.price)));
-  return joinDetails('Yearly', savedPercent > 0 && `save ${savedPercent}%`);
+  return joinDetails('Yearly', savedPercent > 0 && `save\u00a0${savedPercent}%`);
 }
 
 export function SubscriptionPlans({ catalog, transaction, isNeeded }: Props): ReactNode {

@@ -106,7 +106,7 @@ test('a recording made at the limit survives the Paywall and becomes a version',
 
   await saveWord('sketti', 'noodle');
   await findHeading('Keep every word');
-  await pressButton('Close');
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Close' })));
   expect(await listDrafts(journal, profileId)).toHaveLength(1);
   await saveWord('sketti', 'spaghetti');
   await pressButton('Add as new version of spaghetti');
