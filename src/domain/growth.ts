@@ -3,7 +3,7 @@ import { parseCalendarDate, toCalendarDate } from './calendarDate';
 import type { CalendarDate, Version } from './types';
 
 /** A month of the child's age, or a calendar month when the age is unknown. */
-export interface GrowthMonth {
+interface GrowthMonth {
   startsOn: CalendarDate;
   /** The first day of the next month. */
   endsBefore: CalendarDate;

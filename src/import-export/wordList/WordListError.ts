@@ -1,4 +1,4 @@
-export type WordListErrorCode =
+type WordListErrorCode =
   | 'empty'
   | 'tooLarge'
   | 'tooManyRows'

@@ -15,7 +15,7 @@ const PLACEHOLDER_CELL = /^:?[-–—]+:?$/;
 // Exports, including this app's, put an apostrophe before text that looks like a formula.
 const FORMULA_ESCAPE = /^'(?=[-=+@\t＝＋－＠])/;
 
-export interface TableLayout {
+interface TableLayout {
   delimiter: string;
   hasNamedHeader: boolean;
   /** The rows of the sample that the delimiter splits. */

@@ -14,7 +14,7 @@ import type { ColumnRole, WordListColumn, WordListRow } from './types';
 
 const UNKNOWN_DATE = /^(?:\?+|n\/?a|none|unknown)$/i;
 
-export type MissingDatePolicy = 'rowAbove' | 'today';
+type MissingDatePolicy = 'rowAbove' | 'today';
 
 export interface ImportAnswers {
   dateOrder?: DateOrder;

@@ -7,7 +7,7 @@ import type { GrowthPoint } from '@/domain/growth';
 import type { ProfileColor } from '@/domain/types';
 import { spacing, useProfilePalette, useTheme } from '@/theme';
 
-import { buildCurvePath, listCountTicks, listLabelIndexes } from './chartScale';
+import { buildMonotonicPath, listCountTicks, listLabelIndexes } from './chartScale';
 
 const PLOT_HEIGHT = 200;
 // Room for the count labels above their grid lines, and for the outermost month labels.
@@ -49,7 +49,7 @@ export function GrowthChart(props: Props): ReactNode {
     x: getX(index),
     y: getY(point.totalWordCount),
   }));
-  const curvePath = buildCurvePath([{ x: getX(-1), y: baselineY }, ...coordinates]);
+  const curvePath = buildMonotonicPath([{ x: getX(-1), y: baselineY }, ...coordinates]);
   const marker = coordinates[selectedIndex];
 
   function selectIndex(index: number): void {

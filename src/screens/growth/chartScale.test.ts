@@ -1,6 +1,6 @@
 import { listGrowthMonths } from '@/domain/growth';
 
-import { buildCurvePath, listCountTicks, listLabelIndexes } from './chartScale';
+import { buildMonotonicPath, listCountTicks, listLabelIndexes } from './chartScale';
 
 test.each([
   [2, [0, 1, 2]],
@@ -26,7 +26,9 @@ test.each([
 });
 
 test('the curve never turns back, so a total never seems to fall', () => {
-  const path = buildCurvePath([200, 199, 50, 50, 49, 0].map((y, index) => ({ x: index * 30, y })));
+  const path = buildMonotonicPath(
+    [200, 199, 50, 50, 49, 0].map((y, index) => ({ x: index * 30, y })),
+  );
   const controlYs = [...path.matchAll(/,([\d.]+)/g)].map(([, y]) => Number(y));
   expect(controlYs).toHaveLength(16);
   expect(controlYs).toEqual([...controlYs].sort((first, second) => second - first));

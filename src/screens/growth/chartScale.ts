@@ -23,7 +23,7 @@ export function listLabelIndexes(points: GrowthPoint[], minMonthCount: number): 
 }
 
 /** Returns an SVG path through evenly spaced points that is smooth and never overshoots. */
-export function buildCurvePath(coordinates: { x: number; y: number }[]): string {
+export function buildMonotonicPath(coordinates: { x: number; y: number }[]): string {
   const rises = coordinates.map(({ y }, index) => y - (coordinates[index - 1]?.y ?? y));
   // The harmonic mean of the two neighbouring rises keeps the curve monotonic.
   const tangents = rises.map((before, index) => {

@@ -60,6 +60,7 @@ export function SourceStep({ profile, form, onRead }: Props): ReactNode {
           name="text"
           label="Your list, one word on each line"
           placeholder={'nana = banana\nwawa = water, 14 Feb 2025\nuh-oh'}
+          onChange={() => readList.isError && readList.reset()}
           multiline
           autoCapitalize="none"
           autoCorrect={false}
