@@ -203,7 +203,8 @@ test('a read-only word with a missing photo', async ({ page }) => {
   const wordId = await openSpaghetti(page);
   await runSql(page, `update words set photo_media_id = id where id = '${wordId}'`);
   await runSql(page, `update profiles set role = 'editor'`);
-  await captureWithText(page, /You can listen, but not change it/, 'word-details-read-only');
+  await expect(page.getByRole('button', { name: 'New version' })).toBeHidden();
+  await captureScreen(page, 'word-details-read-only');
   await openApp(page, `/words/${wordId}/edit`);
   await captureWithText(page, 'This journal is read-only', 'word-edit-read-only');
 });
