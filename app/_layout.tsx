@@ -35,6 +35,11 @@ export default function RootRoute(): ReactNode {
         <Stack.Screen name="words/[wordId]/edit" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="words/[wordId]/versions/new" options={FORM_SHEET_OPTIONS} />
         <Stack.Screen name="versions/[versionId]/edit" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="profiles/[profileId]/invite" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="join/index" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="join/[code]" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="recover" options={FORM_SHEET_OPTIONS} />
+        <Stack.Screen name="settings/recovery-code" options={FORM_SHEET_OPTIONS} />
       </Stack>
     </RootFrame>
   );

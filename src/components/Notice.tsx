@@ -15,16 +15,24 @@ const TONES = {
   error: { icon: 'error', iconColor: 'errorColor', background: 'errorBackground' },
 } satisfies Record<string, { icon: IconName; iconColor: ColorToken; background: ColorToken }>;
 
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+  isBusy?: boolean;
+}
+
 interface Props {
   message: string;
   title?: string;
   tone?: keyof typeof TONES;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
 /** An explanation or error inside a screen, with an optional next step. */
-export function Notice({ message, title, tone = 'info', icon, action }: Props): ReactNode {
+export function Notice(props: Props): ReactNode {
+  const { message, title, tone = 'info', icon, action, secondaryAction } = props;
   const { colors } = useTheme();
   const appearance = TONES[tone];
   const isError = tone === 'error';
@@ -37,7 +45,14 @@ export function Notice({ message, title, tone = 'info', icon, action }: Props): 
         <AppText role={isError ? 'alert' : undefined} variant="secondary">
           {message}
         </AppText>
-        {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
+        {action && (
+          <View style={styles.actions}>
+            <Button {...action} variant="plain" size="small" style={styles.action} />
+            {secondaryAction && (
+              <Button {...secondaryAction} variant="plain" size="small" style={styles.action} />
+            )}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -52,8 +67,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   texts: { flex: 1, gap: 2 },
-  action: {
-    alignSelf: 'flex-start',
+  action: { maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.large,
     marginStart: -spacing.tiny,
     marginTop: -spacing.tiny,
     marginBottom: -spacing.small,

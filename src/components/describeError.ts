@@ -1,5 +1,8 @@
 import { JournalError, type JournalErrorCode } from '@/domain/JournalError';
 import { FREE_WORD_COUNT } from '@/domain/limits';
+import { SyncError } from '@/sync/SyncError';
+
+import { describeSyncError } from './syncErrorMessages';
 
 const JOURNAL_ERROR_MESSAGES: Record<JournalErrorCode, string> = {
   wordLimit: `You’ve saved all ${FREE_WORD_COUNT} free words. Get Unlimited words to add more.`,
@@ -29,6 +32,7 @@ export function describeError(
   fallback = 'That couldn’t be saved. Nothing was lost, so please try again.',
 ): string {
   if (error instanceof JournalError) return JOURNAL_ERROR_MESSAGES[error.code];
+  if (error instanceof SyncError) return describeSyncError(error.code);
   if (isDiskFullError(error)) return 'This phone is out of space. Free some up, then try again.';
   return fallback;
 }

@@ -3,20 +3,37 @@ import { router } from 'expo-router';
 import { formatCount, isolateText } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
 import { useDeleteProfile } from '@/hooks/useProfileMutations';
+import { useSyncStatusReader } from '@/hooks/useSync';
+import type { ProfileSyncStatus } from '@/sync/SyncStatus';
 
 import { describeError } from './describeError';
 import { useConfirmSheet } from './sheets/useConfirmSheet';
 import { showToast } from './toast';
 
-function describeDeletion({ role, isShared, wordCount }: ProfileSummary): string {
+/** The states in which a deletion reaches the server, now or once sync resumes. */
+const SYNCED_STATES: ProfileSyncStatus['state'][] = ['active', 'lapsed', 'disconnected'];
+
+function describeDeletion(
+  { role, isShared, wordCount }: ProfileSummary,
+  syncStatus: ProfileSyncStatus | undefined,
+): string {
   const content =
     wordCount === 0
       ? 'the profile and any recordings'
       : `${formatCount(wordCount, 'word')} with every recording and photo`;
   if (role !== 'owner') {
-    return `This removes ${content} from this phone. The person who shared it keeps theirs.`;
+    const otherCopies =
+      syncStatus?.state === 'deleted'
+        ? 'It may be the last copy.'
+        : 'The person who shared it keeps theirs.';
+    const unsentChanges = syncStatus?.waitingCount
+      ? ` Your changes to ${formatCount(syncStatus.waitingCount, 'word')} never reached them, and will be lost.`
+      : '';
+    return `This removes ${content} from this phone. ${otherCopies}${unsentChanges}`;
   }
-  return `This deletes ${content}${isShared ? ', for the whole family' : ''}. It can’t be undone.`;
+  if (!syncStatus || !SYNCED_STATES.includes(syncStatus.state))
+    return `This deletes ${content}. It can’t be undone.`;
+  return `This deletes ${content}, from your backup and from every phone${isShared ? ' in the family' : ''}. It can’t be undone.`;
 }
 
 /** Returns a function that asks, deletes the profile and returns to the Children tab. */
@@ -25,13 +42,16 @@ export function useProfileDeletion(): (
   onDeleted?: () => void,
 ) => Promise<void> {
   const confirm = useConfirmSheet();
+  const readSyncStatus = useSyncStatusReader();
   const { mutateAsync: deleteProfile } = useDeleteProfile();
   return async (profile, onDeleted) => {
     const name = isolateText(profile.name);
+    const isOwner = profile.role === 'owner';
+    const syncStatus = readSyncStatus().profiles.find(({ profileId }) => profileId === profile.id);
     const isConfirmed = await confirm({
-      title: `Delete ${name}’s journal?`,
-      message: describeDeletion(profile),
-      confirmLabel: 'Delete journal',
+      title: isOwner ? `Delete ${name}’s journal?` : `Remove your copy of ${name}’s journal?`,
+      message: describeDeletion(profile, syncStatus),
+      confirmLabel: isOwner ? 'Delete journal' : 'Remove copy',
     });
     if (!isConfirmed) return;
     try {
@@ -42,6 +62,6 @@ export function useProfileDeletion(): (
     }
     onDeleted?.();
     router.dismissTo('/');
-    showToast(`${name}’s journal was deleted`);
+    showToast(`${name}’s journal was ${isOwner ? 'deleted' : 'removed from this phone'}`);
   };
 }

@@ -5,6 +5,7 @@ export const radii = { small: 8, field: 14, card: 20, sheet: 32, round: 999 };
 
 export const sizes = {
   touchTarget: 44,
+  rowAvatar: 40,
   button: 52,
   recordButton: 72,
   tabBar: 62,

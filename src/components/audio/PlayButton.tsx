@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { PlaybackItem } from '@/audio/playbackController';
 import type { ProfileColor } from '@/domain/types';
 import { useIsItemPlaying, usePlayback } from '@/hooks/usePlayback';
+import { useIsAwaitingDownload } from '@/hooks/useSync';
 import { radii, sizes, useProfilePalette } from '@/theme';
 
 import { Icon } from '../Icon';
@@ -24,16 +25,18 @@ export function PlayButton(props: Props): ReactNode {
   const playback = usePlayback();
   const palette = useProfilePalette(color);
   const isPlaying = useIsItemPlaying(item.id);
+  const isIncoming = useIsAwaitingDownload(item.audio.mediaId);
+  const idleIcon = isIncoming ? 'cloudDownload' : 'play';
   const isFilled = isPlaying || variant === 'filled';
   const backgroundColor = isFilled ? palette.accent : palette.tint;
   return (
     <Touchable
-      aria-label={`${isPlaying ? 'Pause' : 'Play'} ${label}`}
+      aria-label={`${isPlaying ? 'Pause' : 'Play'} ${label}${isIncoming ? ', on its way' : ''}`}
       onPress={() => playback.toggle(item)}
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >
       <Icon
-        name={isPlaying ? 'pause' : 'play'}
+        name={isPlaying ? 'pause' : idleIcon}
         size={size / 2}
         tintColor={isFilled ? palette.onAccent : palette.text}
       />

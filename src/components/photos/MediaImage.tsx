@@ -3,12 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePhotoUri } from '@/hooks/usePhotos';
+import { useIsAwaitingDownload } from '@/hooks/useSync';
 import { createStyles, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 const MISSING_PHOTO_MESSAGE = 'This photo isn’t on this phone.';
+const INCOMING_PHOTO_MESSAGE = 'This photo is on its way.';
 
 interface Props {
   mediaId: string;
@@ -27,20 +29,28 @@ export function MediaImage(props: Props): ReactNode {
   const { data: uri, isError } = usePhotoUri(mediaId);
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
   const isMissing = isError || uri === null || uri === unreadableUri;
+  const isIncoming = useIsAwaitingDownload(mediaId);
+  const missingMessage = isIncoming ? INCOMING_PHOTO_MESSAGE : MISSING_PHOTO_MESSAGE;
   const accessibilityProps = label
     ? ({
         accessible: true,
         role: 'img',
-        'aria-label': isMissing ? MISSING_PHOTO_MESSAGE : label,
+        'aria-label': isMissing ? missingMessage : label,
       } as const)
     : { 'aria-hidden': true };
 
   return (
     <View {...accessibilityProps} style={[styles.frame, style]}>
-      {isMissing && <Icon name="photoMissing" size={isLarge ? 36 : 24} color="textMuted" />}
+      {isMissing && (
+        <Icon
+          name={isIncoming ? 'cloudDownload' : 'photoMissing'}
+          size={isLarge ? 36 : 24}
+          color="textMuted"
+        />
+      )}
       {isMissing && isLarge && (
         <AppText variant="secondary" color="textMuted" isCentered>
-          {MISSING_PHOTO_MESSAGE}
+          {missingMessage}
         </AppText>
       )}
       {uri && !isMissing && (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
@@ -13,6 +14,12 @@ export function RestoreScreen(): ReactNode {
     <ArchiveImportStatus controls={archiveImport}>
       <Screen title="Restore a backup" subtitle="Bring back every word, recording and photo.">
         <ListGroup hasIcons footer="Restoring is free, however many words and children you have.">
+          <ListRow
+            icon="key"
+            label="Enter a recovery code"
+            description="If you used Sync & Sharing"
+            onPress={() => router.navigate('/recover')}
+          />
           <ListRow
             icon="archive"
             label="Choose an archive"

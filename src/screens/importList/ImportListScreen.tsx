@@ -22,7 +22,7 @@ export function ImportListScreen({ profileId }: { profileId: string }): ReactNod
         if (profile.isReadOnly) {
           return (
             <Screen title="Import a list">
-              <ReadOnlyNotice />
+              <ReadOnlyNotice profileId={profile.id} />
             </Screen>
           );
         }

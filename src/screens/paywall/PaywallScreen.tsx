@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
 import { classifyStoreError } from '@/billing/storeRequests';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Logo } from '@/components/Logo';
 import { useCloseRoute } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { FEATURE_DESCRIPTIONS } from '@/components/purchases/featureDescriptions';
 import { STORE_FAILURE_NOTICES, TransactionNotice } from '@/components/purchases/TransactionNotice';
 import { FormSheet } from '@/components/sheets/FormSheet';
+import { SheetHeadline } from '@/components/sheets/SheetHeadline';
 import { showToast } from '@/components/toast';
 import { FREE_WORD_COUNT } from '@/domain/limits';
 import { useEntitlements } from '@/hooks/useEntitlements';
@@ -19,12 +19,8 @@ import {
   useStoreTransaction,
   type StoreTransaction,
 } from '@/hooks/useStoreTransaction';
-import { spacing } from '@/theme';
 
 import { OfferList } from './OfferList';
-
-/** On a shorter screen the logo would push the needed product out of view. */
-const MIN_HEIGHT_FOR_LOGO = 640;
 
 const HEADLINES: Record<PaidFeature | 'general', { title: string; message: string }> = {
   unlimitedWords: {
@@ -67,7 +63,6 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
   const entitlements = useEntitlements();
   const catalogQuery = useProductCatalog();
   const transaction = useStoreTransaction();
-  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   useCloseOnUnlock(neededFeature);
 
   const { title, message } = HEADLINES[neededFeature ?? 'general'];
@@ -98,15 +93,7 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
         </>
       }
     >
-      <View style={styles.headline}>
-        {hasRoomForLogo && <Logo size={60} />}
-        <AppText role="heading" variant="childMedium" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textMuted" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <SheetHeadline title={title} message={message} />
       {catalogFailure && (
         <Notice
           {...STORE_FAILURE_NOTICES[catalogFailure]}
@@ -122,7 +109,3 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: spacing.tiny, paddingBottom: spacing.tiny },
-});

@@ -17,6 +17,11 @@ export function FirstLaunch({ onCreate }: { onCreate: () => void }): ReactNode {
         message="Keep the way they say it, in their own voice, before they learn to say it right."
       >
         <Button label="Create" onPress={onCreate} />
+        <Button
+          label="Join a family journal"
+          variant="plain"
+          onPress={() => router.navigate('/join')}
+        />
         <Button label="Restore a backup" variant="plain" onPress={() => router.push('/restore')} />
       </EmptyState>
       <View style={styles.privacyNote}>

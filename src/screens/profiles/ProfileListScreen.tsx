@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
@@ -7,6 +9,7 @@ import { showErrorToast } from '@/components/toast';
 import { useAddRoutes } from '@/hooks/useAddRoutes';
 import { useProfiles } from '@/hooks/useProfiles';
 
+import { AccountNotices } from '../sync/AccountNotices';
 import { FirstLaunch } from './FirstLaunch';
 import { ProfileListCard } from './ProfileListCard';
 
@@ -23,9 +26,15 @@ export function ProfileListScreen(): ReactNode {
           title="Children"
           actions={<RoundButton icon="add" label="Add profile" onPress={addProfile} />}
         >
+          <AccountNotices />
           {profiles.map((profile) => (
             <ProfileListCard key={profile.id} profile={profile} />
           ))}
+          <Button
+            label="Join a family journal"
+            variant="plain"
+            onPress={() => router.navigate('/join')}
+          />
         </Screen>
       )}
     </QueryState>

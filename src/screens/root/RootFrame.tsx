@@ -6,6 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PlaybackObserver } from '@/components/audio/PlaybackObserver';
 import { ToastHost } from '@/components/ToastHost';
 
+import { RecoveryCodePrompt } from '../recovery/RecoveryCodePrompt';
+
 /** The gesture, keyboard, playback and toast hosts around the root navigator. */
 export function RootFrame({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -13,6 +15,7 @@ export function RootFrame({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         {children}
         <PlaybackObserver />
+        <RecoveryCodePrompt />
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

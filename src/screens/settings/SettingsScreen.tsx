@@ -12,6 +12,7 @@ import { usePreference } from '@/hooks/usePreferences';
 import { useUsedByteCount } from '@/hooks/useUsedByteCount';
 
 import { APPEARANCE_LABELS } from './AppearanceScreen';
+import { FamilyGroup } from './FamilyGroup';
 import { ReminderGroup } from './ReminderGroup';
 
 export function SettingsScreen(): ReactNode {
@@ -38,13 +39,7 @@ export function SettingsScreen(): ReactNode {
         />
       </ListGroup>
       <ReminderGroup />
-      <ListGroup title="Family" hasIcons>
-        <ListRow
-          icon="gift"
-          label="Purchases"
-          onPress={() => router.navigate('/settings/purchases')}
-        />
-      </ListGroup>
+      <FamilyGroup />
       <ListGroup title="Your journal" hasIcons>
         <ListRow
           icon="archive"

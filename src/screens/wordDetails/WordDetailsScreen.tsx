@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useCloseRoute } from '@/components/navigation';
-import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -17,6 +17,7 @@ import { HistoryList } from './HistoryList';
 import { ShareRecordingButton } from './ShareRecordingButton';
 import { VersionTimeline } from './VersionTimeline';
 import { WordHero } from './WordHero';
+import { IncomingRecordingNote, WordSyncNotice } from './WordSyncNotice';
 
 const TABS = [
   { value: 'versions', label: 'Versions' },
@@ -74,11 +75,12 @@ function WordDetailsContent({ word, profile }: WordContext): ReactNode {
       }
     >
       <WordHero word={word} profile={profile} />
-      {!canEdit && (
-        <Notice
-          icon="lock"
-          message="This journal is no longer shared with you. You can listen, but not change it."
-        />
+      {word.currentVersion.audio && (
+        <IncomingRecordingNote mediaId={word.currentVersion.audio.mediaId} />
+      )}
+      {!canEdit && <ReadOnlyNotice profileId={profile.id} />}
+      {canEdit && (word.syncState === 'pending' || word.syncState === 'conflict') && (
+        <WordSyncNotice word={word} onShowHistory={() => setTab('history')} />
       )}
       <SegmentedControl options={TABS} value={tab} onChange={setTab} />
       {tab === 'versions' ? (

@@ -26,6 +26,16 @@ export function WordListEmptyState({ profile, isSearching }: Props): ReactNode {
   if (profile.isReadOnly) {
     return <EmptyState title="Nothing to hear" message="This copy has no words in it." />;
   }
+  // A joined or recovered profile has no timestamp until its first page is pulled.
+  if (profile.updatedAt === 0) {
+    return (
+      <EmptyState
+        icon="cloudDownload"
+        title="Words are on their way"
+        message="They appear here as they arrive. If nothing comes, check Sync in Settings."
+      />
+    );
+  }
   return (
     <EmptyState
       title="Catch the first word"

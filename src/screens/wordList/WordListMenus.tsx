@@ -38,6 +38,12 @@ export function MoreButton({ profile }: { profile: ProfileSummary }): ReactNode 
     showActionSheet({
       title: profile.name,
       actions: [
+        !profile.isReadOnly && {
+          label:
+            profile.role === 'owner' && !profile.isShared ? 'Share with family' : 'Shared members',
+          icon: 'people',
+          onPress: () => router.navigate(`/profiles/${profile.id}/members`),
+        },
         {
           label: 'Growth',
           icon: 'growth',
@@ -64,7 +70,7 @@ export function MoreButton({ profile }: { profile: ProfileSummary }): ReactNode 
           onPress: () => router.navigate(`/profiles/${profile.id}/archive`),
         },
         profile.isReadOnly && {
-          label: 'Delete this copy',
+          label: 'Remove this copy',
           icon: 'trash',
           isDestructive: true,
           onPress: () => confirmDeletion(profile),

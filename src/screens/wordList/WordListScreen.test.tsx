@@ -190,7 +190,7 @@ test('a read-only copy can be played but not changed', async () => {
   expect(await screen.findByRole('button', { name: 'Play nana' })).toBeVisible();
   expect(screen.getByText('This is a read-only copy')).toBeVisible();
   await pressButton('More');
-  await screen.findByRole('button', { name: 'Delete this copy' });
+  await screen.findByRole('button', { name: 'Remove this copy' });
 
   expect(screen.queryByRole('button', { name: /^(Record|Add word|Edit profile)$/ })).toBeNull();
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
-import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
+import { RemovableCopyNotice } from '@/components/RemovableCopyNotice';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { formatProfileDetails } from '@/domain/formatting';
@@ -72,7 +72,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
               {(profile.wordCount > 0 || search !== '') && (
                 <SearchField label="Search words" value={search} onChangeText={setSearch} />
               )}
-              {profile.isReadOnly && <ReadOnlyNotice />}
+              {profile.isReadOnly && <RemovableCopyNotice profile={profile} />}
               {search === '' && <DraftsBanner profile={profile} />}
               {search === '' && <MemoryBanner profileId={profile.id} />}
               <ActiveRowScroller wordList={wordList} listRef={listRef} />

@@ -6,13 +6,20 @@ import { AppText } from '@/components/AppText';
 import { InlinePlayer } from '@/components/audio/InlinePlayer';
 import { PlayButton } from '@/components/audio/PlayButton';
 import { Divider } from '@/components/Divider';
+import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { formatCount, isolateText, joinDetails } from '@/domain/formatting';
-import type { ProfileColor } from '@/domain/types';
+import type { ProfileColor, SyncState } from '@/domain/types';
 import type { WordSummary } from '@/domain/views';
 import { useIsActiveItem } from '@/hooks/usePlayback';
 import { useDateFormatter } from '@/hooks/useToday';
-import { spacing } from '@/theme';
+import { spacing, type ColorToken } from '@/theme';
+
+const SYNC_MARKS: Partial<Record<SyncState, { icon: IconName; color: ColorToken; label: string }>> =
+  {
+    pending: { icon: 'cloudUpload', color: 'textMuted', label: 'waiting to sync' },
+    conflict: { icon: 'error', color: 'errorColor', label: 'needs a look' },
+  };
 
 interface Props {
   word: WordSummary;
@@ -24,6 +31,7 @@ export const WordRow = memo(function WordRow({ word, color }: Props): ReactNode 
   const { formatRelativeDate } = useDateFormatter();
   const isActive = useIsActiveItem(word.id);
   const item = word.audio && { id: word.id, audio: word.audio };
+  const syncMark = SYNC_MARKS[word.syncState];
   const details = joinDetails(
     formatRelativeDate(word.firstHeardOn),
     word.versionCount > 1 && formatCount(word.versionCount, 'version'),
@@ -32,13 +40,18 @@ export const WordRow = memo(function WordRow({ word, color }: Props): ReactNode 
     <View>
       <View style={styles.row}>
         <Touchable
-          aria-label={`${word.childForm}, ${word.correctWord}, ${details}`}
+          aria-label={[word.childForm, word.correctWord, details, syncMark?.label]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => router.navigate(`/words/${word.id}`)}
           style={styles.texts}
         >
-          <AppText variant="childSmall" numberOfLines={2}>
-            {word.childForm}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="childSmall" numberOfLines={2} style={styles.title}>
+              {word.childForm}
+            </AppText>
+            {syncMark && <Icon name={syncMark.icon} size={18} color={syncMark.color} />}
+          </View>
           <AppText variant="secondary" color="textMuted" numberOfLines={3}>
             <AppText variant="secondary">{isolateText(word.correctWord)}</AppText>
             {` · ${details}`}
@@ -64,5 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
   },
   texts: { flex: 1, paddingVertical: spacing.medium - 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  title: { flexShrink: 1 },
   player: { paddingHorizontal: spacing.large, paddingBottom: spacing.medium },
 });
