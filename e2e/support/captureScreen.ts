@@ -68,3 +68,8 @@ export async function captureScreen(page: Page, name: string) {
   }
   if (process.env.SCREENSHOT_VARIANTS === 'all') await captureExtraVariants(page, name);
 }
+
+export async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+  await captureScreen(page, name);
+}
