@@ -33,7 +33,10 @@ export function createBackoff(onRetryDue: () => void): Backoff {
       return failure?.timer ? failure : undefined;
     },
     addFailure(key, error) {
-      if (!(error instanceof SyncError)) console.warn(`Sync task ${key} failed`, error);
+      if (!(error instanceof SyncError)) {
+        // Drizzle's own message lists the statement's parameters, which are journal content.
+        console.warn(`Sync task ${key} failed`, (error as Error | undefined)?.cause ?? error);
+      }
       const count = (failures.get(key)?.count ?? 0) + 1;
       const retryAfterMs = error instanceof SyncError ? error.retryAfterMs : 0;
       const delayMs = Math.max(calculateRetryDelayMs(count, Math.random()), retryAfterMs);

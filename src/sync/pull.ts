@@ -2,7 +2,7 @@ import type { PulledRecords } from '@/domain/syncTypes';
 import { storePulledPage } from '@/storage/sync/pulledPage';
 
 import { sendRequest, type Schemas } from './api';
-import { prefetch } from './prefetch';
+import { prefetch, yieldToEventLoop } from './prefetch';
 import type { SyncContext } from './SyncContext';
 import type { ProfileSession } from './syncState';
 
@@ -76,6 +76,7 @@ export async function pullRecords(
   for (;;) {
     // The next page travels while this one is stored.
     const nextPage = page.hasMore ? prefetch(fetchPage(page.cursor)) : null;
+    if (nextPage) await yieldToEventLoop();
     const records = groupRecords(profileId, page.records);
     await storePulledPage(context.journal, profileId, { ...page, records });
     recordCount += page.records.length;

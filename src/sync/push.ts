@@ -10,7 +10,7 @@ import {
 import { listSendableChanges, storePushOutcome, type PushOutcome } from '@/storage/sync/pushQueue';
 
 import { sendRequest, type Schemas } from './api';
-import { prefetch } from './prefetch';
+import { prefetch, yieldToEventLoop } from './prefetch';
 import type { SyncContext } from './SyncContext';
 import type { ProfileSession } from './syncState';
 
@@ -99,16 +99,22 @@ export async function uploadAllRecords(
   const counts = await countUploadWords(journal, profileId, uploadedWordId);
   let { cursor } = session.profile;
   let batch: UploadBatch | null = await readBatch(uploadedWordId);
-  while (batch && batch.changes.length > 0) {
+  let request = prefetch(sendChanges(context, session, batch.changes, { cursor, mode }));
+  while (batch) {
     context.reportProgress({ step: 'upload', ...counts });
-    const request = prefetch(sendChanges(context, session, batch.changes, { cursor, mode }));
-    const nextBatch: UploadBatch | null = batch.lastWordId
-      ? await readBatch(batch.lastWordId)
-      : null;
+    const nextBatch: UploadBatch | null =
+      batch.lastWordId && batch.wordCount === UPLOAD_BATCH_WORD_COUNT
+        ? await readBatch(batch.lastWordId)
+        : null;
     const outcome = await request;
+    cursor = outcome.cursor;
+    if (nextBatch) {
+      // The server works on the next batch while this outcome is stored and another is read.
+      request = prefetch(sendChanges(context, session, nextBatch.changes, { cursor, mode }));
+      await yieldToEventLoop();
+    }
     await storeUploadOutcome(journal, profileId, batch, outcome);
     counts.completedCount = Math.min(counts.completedCount + batch.wordCount, counts.totalCount);
-    cursor = outcome.cursor;
     batch = nextBatch;
   }
   if (role === 'owner') {

@@ -37,7 +37,8 @@ async function handleRefusal(
         ? disconnectAccount(context)
         : endMembership(context, profileId, 'disconnected');
     case 'subscription_lapsed':
-      return isOwner ? pauseAccount(context) : stopProfile(journal, profileId, 'lapsed');
+      if (isOwner) return pauseAccount(context);
+      return profile.stopReason ? undefined : stopProfile(journal, profileId, 'lapsed');
     case 'member_removed':
     case 'forbidden':
     case 'profile_conflict':

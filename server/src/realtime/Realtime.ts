@@ -10,6 +10,8 @@ import { AdapterPool } from './AdapterPool.js';
 
 type Dependencies = Omit<Context, 'realtime'>;
 
+const PROFILE_CHANGED = 'profile:changed';
+
 /** Emits `profile:changed` to the sockets of every server process. */
 export class Realtime {
   private readonly io: Server;
@@ -37,6 +39,7 @@ export class Realtime {
       );
     });
     this.io.on('connection', (socket) => void this.verifyAccess(socket));
+    this.io.on(PROFILE_CHANGED, (id: string, accountId: string) => this.emitLocally(id, accountId));
   }
 
   attach(httpServer: HttpServer): void {
@@ -45,7 +48,9 @@ export class Realtime {
 
   /** Call after the commit. */
   emitProfileChanged({ id, accountId }: { id: string; accountId: string }): void {
-    this.io.to([`profile:${id}`, `owner:${accountId}`]).emit('profile:changed', id);
+    // A plain broadcast would reach this process's sockets only after a trip to PostgreSQL.
+    this.emitLocally(id, accountId);
+    this.io.serverSideEmit(PROFILE_CHANGED, id, accountId);
   }
 
   disconnectSockets(scope: 'account' | 'member' | 'session', id: string): void {
@@ -56,6 +61,10 @@ export class Realtime {
   async close(): Promise<void> {
     await this.io.close();
     await this.adapterPool.close();
+  }
+
+  private emitLocally(id: string, accountId: string): void {
+    this.io.local.to([`profile:${id}`, `owner:${accountId}`]).emit(PROFILE_CHANGED, id);
   }
 
   private async joinRooms(socket: Socket): Promise<void> {

@@ -20,12 +20,14 @@ export interface Database {
 
 // FULL makes a commit survive power loss. Secure delete keeps erased words out of free pages.
 // A bulk import touches index pages at random, and would overflow the default 2 MB page cache.
+// Its statement journals would otherwise be temporary files.
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = FAST;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32768;
 `;
 

@@ -65,7 +65,7 @@ export function storeTransferOutcomes(
           finishedIds.push(outcome.mediaId);
           break;
         case 'missing':
-          await update.set({ direction: 'download' }).where(isTransfer);
+          await update.set({ direction: 'download', rejectionCode: null }).where(isTransfer);
           break;
         case 'failed':
           await update.set({ failureCount: sql`failure_count + 1` }).where(isTransfer);
