@@ -108,6 +108,12 @@ export async function discoverProfiles(context: SyncContext, state: SyncState): 
   }
 }
 
+export function deleteMember(context: SyncContext, token: string, id: string): Promise<unknown> {
+  return sendRequest(context, token, (client) =>
+    client.DELETE('/members/{id}', { params: { path: { id } } }),
+  );
+}
+
 /** Tells the server that the owner deleted a profile, or that a member deleted their copy. */
 export async function sendProfileRemoval(
   context: SyncContext,
@@ -121,9 +127,7 @@ export async function sendProfileRemoval(
         client.DELETE('/profiles/{id}', { params: { path: { id: profileId } } }),
       );
     } else if (memberToken) {
-      await sendRequest(context, memberToken, (client) =>
-        client.DELETE('/members/{id}', { params: { path: { id: authorId } } }),
-      );
+      await deleteMember(context, memberToken, authorId);
     }
   } catch (error) {
     const isNothingLeft =

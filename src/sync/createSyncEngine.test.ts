@@ -6,7 +6,8 @@ import { createMemoryDatabase } from '../../test/support/sqlJsConnection';
 import { nodeCryptography } from '../../test/support/storageServices';
 import { createMemoryEndpoint } from '../../test/sync/endpoints';
 import { inviteMember } from '../../test/sync/family';
-import { dropRequest, interceptNext, listCorrectWords } from '../../test/sync/setUpSyncTests';
+import { dropRequest, interceptNext } from '../../test/sync/faults';
+import { listCorrectWords } from '../../test/sync/setUpSyncTests';
 import { TestDevice } from '../../test/sync/TestDevice';
 import { REQUEST_TIMEOUT_MS } from './api';
 

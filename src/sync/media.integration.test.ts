@@ -12,7 +12,8 @@ import {
   hashFile,
   syncInOrder,
 } from '../../test/sync/family';
-import { dropRequest, interceptNext, setUpSyncTests } from '../../test/sync/setUpSyncTests';
+import { dropRequest, interceptNext } from '../../test/sync/faults';
+import { setUpSyncTests } from '../../test/sync/setUpSyncTests';
 import { MEDIA_CONCURRENCY } from './transferMedia';
 
 const QUOTA_BYTE_COUNT = 300_000;

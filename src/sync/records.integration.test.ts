@@ -17,13 +17,8 @@ import {
   readContent,
   syncInOrder,
 } from '../../test/sync/family';
-import {
-  dropRequest,
-  dropResponse,
-  interceptNext,
-  listCorrectWords,
-  setUpSyncTests,
-} from '../../test/sync/setUpSyncTests';
+import { dropRequest, dropResponse, interceptNext } from '../../test/sync/faults';
+import { listCorrectWords, setUpSyncTests } from '../../test/sync/setUpSyncTests';
 
 const { openDevice, openOwner, openFamily, advanceClocks } = setUpSyncTests();
 

@@ -14,12 +14,8 @@ import {
   readContent,
   syncInOrder,
 } from '../../test/sync/family';
-import {
-  dropRequest,
-  interceptNext,
-  listCorrectWords,
-  setUpSyncTests,
-} from '../../test/sync/setUpSyncTests';
+import { dropRequest, interceptNext } from '../../test/sync/faults';
+import { listCorrectWords, setUpSyncTests } from '../../test/sync/setUpSyncTests';
 
 const { getServer, openDevice, openOwner, openFamily, advanceClocks } = setUpSyncTests();
 

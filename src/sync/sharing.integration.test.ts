@@ -22,12 +22,8 @@ import {
   inviteMember,
   syncInOrder,
 } from '../../test/sync/family';
-import {
-  dropResponse,
-  interceptNext,
-  listCorrectWords,
-  setUpSyncTests,
-} from '../../test/sync/setUpSyncTests';
+import { dropResponse, interceptNext } from '../../test/sync/faults';
+import { listCorrectWords, setUpSyncTests } from '../../test/sync/setUpSyncTests';
 import { parseInviteCode } from './inviteCode';
 
 const { openDevice, openOwner, openFamily, advanceClocks } = setUpSyncTests();

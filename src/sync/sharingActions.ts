@@ -2,7 +2,7 @@ import { addRemoteProfile } from '@/storage/sync/enrollment';
 import { saveMember } from '@/storage/sync/members';
 import { reassignProfileId } from '@/storage/sync/reassignIds';
 
-import { fetchProfileList } from './accountTasks';
+import { deleteMember, fetchProfileList } from './accountTasks';
 import { requireServerUrl, sendRequest } from './api';
 import { createSecret } from './credentials';
 import { planTasks } from './planTasks';
@@ -69,12 +69,6 @@ async function createInvite(
     inviteExpiresAt: data.expiresAt,
   });
   return { code, link: `${serverUrl}/invites/${code}`, expiresAt: data.expiresAt };
-}
-
-function deleteMember(context: SyncContext, token: string, id: string): Promise<unknown> {
-  return sendRequest(context, token, (client) =>
-    client.DELETE('/members/{id}', { params: { path: { id } } }),
-  );
 }
 
 async function joinProfile(context: SyncContext, state: SyncState, code: string): Promise<string> {

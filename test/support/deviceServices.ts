@@ -1,21 +1,6 @@
-import type { AppLifecycle, LifecycleState } from '@/services/appState/AppLifecycle';
 import type { Clipboard } from '@/services/clipboard/Clipboard';
 
-export function createTestAppLifecycle(): AppLifecycle & { setState(state: LifecycleState): void } {
-  let currentState: LifecycleState = 'active';
-  const listeners = new Set<(state: LifecycleState) => void>();
-  return {
-    getState: () => currentState,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setState(state) {
-      currentState = state;
-      listeners.forEach((listener) => listener(state));
-    },
-  };
-}
+import { createTestAppLifecycle } from './appLifecycle';
 
 function createTestClipboard(): Clipboard {
   let clipboardText = '';

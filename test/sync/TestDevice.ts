@@ -9,7 +9,7 @@ import type { Subscription } from '@/sync/SyncContext';
 import type { SyncEngine } from '@/sync/SyncEngine';
 import type { ProfileSyncStatus, SyncStatus } from '@/sync/SyncStatus';
 
-import { createTestAppLifecycle } from '../support/deviceServices';
+import { createTestAppLifecycle } from '../support/appLifecycle';
 import { openTestJournal } from '../support/journal';
 import {
   createTestNetworkServices,

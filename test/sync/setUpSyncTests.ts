@@ -6,7 +6,6 @@ import {
   type TestServerOptions,
 } from '../server/startTestServer';
 import { addTestProfile, addTestWord } from '../support/journal';
-import type { Interceptor } from '../support/networkServices';
 import { createHttpEndpoint } from './endpoints';
 import { addRecording, inviteMember } from './family';
 import { TestDevice, type DeviceOptions } from './TestDevice';
@@ -70,21 +69,3 @@ export async function listCorrectWords({ journal }: TestDevice, profileId: strin
   const page = await listWords(journal, { profileId, sort: 'alphabetical', pageSize: 10_000 });
   return page.words.map(({ correctWord }) => correctWord);
 }
-
-/** Lets `interceptor` handle the device's next request whose `<method> <path>` has this prefix. */
-export function interceptNext({ network }: TestDevice, prefix: string, interceptor: Interceptor) {
-  network.interceptor = (request, forward) => {
-    if (!`${request.method} ${new URL(request.url).pathname}`.startsWith(prefix)) {
-      return forward(request);
-    }
-    network.interceptor = null;
-    return interceptor(request, forward);
-  };
-}
-
-export const dropRequest: Interceptor = () => Promise.reject(new TypeError('Request dropped'));
-
-export const dropResponse: Interceptor = async (request, forward) => {
-  await (await forward(request)).arrayBuffer();
-  throw new TypeError('Response dropped');
-};

@@ -8,6 +8,7 @@ import { purgeExpiredItems } from '@/storage/purge';
 import { addTestProfile } from '../../support/journal';
 import type { Interceptor, ServerEndpoint } from '../../support/networkServices';
 import { connectOwnerPhone, hashFile, inviteMember, readContent, syncInOrder } from '../family';
+import { dropRequest } from '../faults';
 import { TestDevice } from '../TestDevice';
 import { createCrashableDatabase, type CrashableDatabase } from './crashableDatabase';
 import { Ledger } from './Ledger';
@@ -23,8 +24,6 @@ interface Phone {
 
 const INITIAL_WORD_COUNT = 3;
 const MAX_CRASH_STATEMENT_COUNT = 60;
-
-const dropRequest: Interceptor = () => Promise.reject(new TypeError('Request dropped'));
 
 /** One family: two phones of the owner and one of a member, with clocks up to a day off. */
 export class FamilySimulation {

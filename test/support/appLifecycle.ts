@@ -1,0 +1,17 @@
+import type { AppLifecycle, LifecycleState } from '@/services/appState/AppLifecycle';
+
+export function createTestAppLifecycle(): AppLifecycle & { setState(state: LifecycleState): void } {
+  let currentState: LifecycleState = 'active';
+  const listeners = new Set<(state: LifecycleState) => void>();
+  return {
+    getState: () => currentState,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setState(state) {
+      currentState = state;
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+}
