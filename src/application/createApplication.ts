@@ -18,8 +18,10 @@ export interface Application {
   reminders: ReminderScheduler;
   playback: PlaybackController;
   sync: SyncEngine;
-  /** Starts background work. Call it after the first screen is shown. */
+  /** Starts background work. */
   start(): void;
+  /** Visits every media file, so call it after the first screen is shown. It runs only once. */
+  recoverFiles(): Promise<void>;
   /** Stops background work and closes the database. */
   stop(): Promise<void>;
 }
@@ -40,6 +42,7 @@ export async function createApplication(services: Services): Promise<Application
   const reminders = createReminderScheduler(services, journal);
   const sync = createSyncEngine(journal, services, entitlements);
   const stopFunctions: (() => void)[] = [];
+  let recovery: Promise<void> | undefined;
   return {
     services,
     journal,
@@ -53,10 +56,10 @@ export async function createApplication(services: Services): Promise<Application
       stopFunctions.push(entitlements.start());
       stopFunctions.push(reminders.start());
       stopFunctions.push(playback.start());
-      void recoverRecordings(journal, services.recorder, launchedAt);
       stopFunctions.push(startPurging(services, journal));
       sync.start();
     },
+    recoverFiles: () => (recovery ??= recoverRecordings(journal, services.recorder, launchedAt)),
     async stop() {
       stopFunctions.forEach((stopWork) => stopWork());
       await sync.stop();

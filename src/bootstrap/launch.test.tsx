@@ -44,6 +44,17 @@ describe('first screen', () => {
     await waitFor(() => expect(pathnames).toEqual([`/profiles/${profileId}`]));
   });
 
+  test('the media directory is listed only after the splash screen is hidden', async () => {
+    const { services } = await seedLastProfile();
+    const listFileNames = jest.spyOn(services.documents, 'listFileNames');
+    renderApp({ services });
+
+    await waitFor(() => expect(listFileNames).toHaveBeenCalledWith('media'));
+    expect(jest.mocked(SplashScreen.hide).mock.invocationCallOrder[0]).toBeLessThan(
+      listFileNames.mock.invocationCallOrder[0],
+    );
+  });
+
   test('a last-used child that was deleted is skipped', async () => {
     const { services } = await seedServices((journal) =>
       journal.preferences.update({ lastProfileId: 'deleted' }),

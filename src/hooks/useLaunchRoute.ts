@@ -37,7 +37,7 @@ async function openLastProfile(
  * its data. Returns true until then.
  */
 export function useLaunchRoute(hasTappedReminderRef: RefObject<boolean>): boolean {
-  const { journal } = useApplication();
+  const { journal, recoverFiles } = useApplication();
   const navigation = useNavigationContainerRef();
   const queryClient = useQueryClient();
   const [isLaunching, setIsLaunching] = useState(true);
@@ -56,8 +56,10 @@ export function useLaunchRoute(hasTappedReminderRef: RefObject<boolean>): boolea
   }, [journal, navigation, queryClient, hasTappedReminderRef]);
 
   useEffect(() => {
-    if (!isLaunching) SplashScreen.hide();
-  }, [isLaunching]);
+    if (isLaunching) return;
+    SplashScreen.hide();
+    void recoverFiles();
+  }, [isLaunching, recoverFiles]);
 
   return isLaunching;
 }

@@ -89,3 +89,11 @@ test('a discarded recording whose deletion failed does not return as a draft', a
   await relaunchAfter(1000);
   expect(await listMediaFileNames()).toEqual([]);
 });
+
+test('orphans are found in every batch of a large directory', async () => {
+  for (let index = 0; index < 2001; index += 1) {
+    await journal.documents.writeBytes(`media/${index}.jpg`, DAMAGED_BYTES);
+  }
+  await relaunchAfter(DAY_MS + 1);
+  expect(await listMediaFileNames()).toEqual([]);
+});

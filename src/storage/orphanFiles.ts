@@ -9,6 +9,9 @@ import type { Journal } from './Journal';
 import { deleteReleasedMedia, selectUnreferencedMediaIds, storeMediaFile } from './mediaFiles';
 import { profiles, releasedMedia } from './schema';
 
+/** A screen's query waits for at most one batch. */
+const BATCH_FILE_COUNT = 1000;
+
 export interface OrphanCleanupOptions {
   /** Files modified since then may belong to a recording, form or import in progress. */
   launchedAt: Timestamp;
@@ -20,16 +23,25 @@ export interface OrphanCleanupOptions {
 
 const getMediaId = (fileName: string): string => fileName.replace(/\.[^.]*$/, '');
 
+async function listUnreferencedMediaPaths(journal: Journal): Promise<string[]> {
+  const fileNames = await journal.documents.listFileNames(MEDIA_DIRECTORY);
+  const paths: string[] = [];
+  for (let offset = 0; offset < fileNames.length; offset += BATCH_FILE_COUNT) {
+    const batch = fileNames.slice(offset, offset + BATCH_FILE_COUNT);
+    const unreferencedIds = await journal.database.read((session) =>
+      selectUnreferencedMediaIds(session, batch.map(getMediaId)),
+    );
+    for (const fileName of batch) {
+      if (unreferencedIds.has(getMediaId(fileName))) paths.push(`${MEDIA_DIRECTORY}/${fileName}`);
+    }
+  }
+  return paths;
+}
+
 async function listOrphanPaths(journal: Journal, recorderDirectory: string): Promise<string[]> {
-  const mediaFileNames = await journal.documents.listFileNames(MEDIA_DIRECTORY);
   const recorderFileNames = await journal.documents.listFileNames(recorderDirectory);
-  const unreferencedIds = await journal.database.read((session) =>
-    selectUnreferencedMediaIds(session, mediaFileNames.map(getMediaId)),
-  );
   return [
-    ...mediaFileNames
-      .filter((fileName) => unreferencedIds.has(getMediaId(fileName)))
-      .map((fileName) => `${MEDIA_DIRECTORY}/${fileName}`),
+    ...(await listUnreferencedMediaPaths(journal)),
     ...recorderFileNames.map((fileName) => `${recorderDirectory}/${fileName}`),
   ];
 }

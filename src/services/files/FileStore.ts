@@ -26,7 +26,7 @@ export interface FileStore {
   getUri(path: string): Promise<string>;
   /** Returns null when the file does not exist. */
   getInfo(path: string): Promise<FileInfo | null>;
-  /** Returns the names of the files directly in `directory`; none when it does not exist. */
+  /** Returns the file names in `directory`, which has no subdirectories; none when it is missing. */
   listFileNames(directory: string): Promise<string[]>;
   /** Returns the total size of the files under `directory`; 0 when it does not exist. */
   getDirectoryByteCount(directory: string): Promise<number>;

@@ -1,8 +1,13 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from './FileStore';
 
-/** `getRoot` is a function because the directories do not exist in every environment. */
+/**
+ * `getRoot` is a function because the directories do not exist in every environment.
+ * Listing, measuring and deleting use the legacy API: their cost grows with the journal, and the
+ * current API has them only as synchronous calls, which block the JavaScript thread.
+ */
 export function createExpoFileStore(getRoot: () => Directory): FileStore {
   const getFile = (path: string): File => new File(getRoot(), path);
   const getDirectory = (path: string): Directory => new Directory(getRoot(), path);
@@ -21,15 +26,11 @@ export function createExpoFileStore(getRoot: () => Directory): FileStore {
     },
     async listFileNames(path) {
       const directory = getDirectory(path);
-      if (!directory.exists) return [];
-      return directory
-        .list()
-        .filter((entry) => entry instanceof File)
-        .map((file) => file.name);
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
     async getDirectoryByteCount(path) {
-      const directory = getDirectory(path);
-      return directory.exists ? (directory.size ?? 0) : 0;
+      const info = await getInfoAsync(getDirectory(path).uri);
+      return info.exists ? info.size : 0;
     },
     async moveFromUri(sourceUri, path) {
       const source = new File(sourceUri);
@@ -42,7 +43,7 @@ export function createExpoFileStore(getRoot: () => Directory): FileStore {
     readBytes: async (path) => getFile(path).bytes(),
     writeBytes: async (path, bytes) => createEmptyFile(path).write(bytes),
     async openForReading(path) {
-      const handle = getFile(path).open();
+      const handle = getFile(path).open(FileMode.ReadOnly);
       return {
         byteCount: handle.size ?? 0,
         async read(offset, byteCount) {
@@ -59,13 +60,7 @@ export function createExpoFileStore(getRoot: () => Directory): FileStore {
         close: async () => handle.close(),
       };
     },
-    async deleteFile(path) {
-      const file = getFile(path);
-      if (file.exists) file.delete();
-    },
-    async deleteDirectory(path) {
-      const directory = getDirectory(path);
-      if (directory.exists) directory.delete();
-    },
+    deleteFile: async (path) => deleteAsync(getFile(path).uri, { idempotent: true }),
+    deleteDirectory: async (path) => deleteAsync(getDirectory(path).uri, { idempotent: true }),
   };
 }
