@@ -1,12 +1,20 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import { openSqliteDatabase } from './sqliteDatabase';
 
 const mockStatement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
 
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({ prepareAsync: async () => mockStatement }),
-}));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => mockStatement });
+});
+
+test('each opening gets a connection of its own', async () => {
+  await openSqliteDatabase();
+  expect(openDatabaseAsync).toHaveBeenCalledWith('lellow.db', { useNewConnection: true });
+});
 
 test('a statement is finalized after its rows are read', async () => {
   const getAllAsync = jest.fn().mockResolvedValue([[1]]);

@@ -5,7 +5,9 @@ import type { DatabaseConnection, SqlValue } from './DatabaseConnection';
 const DATABASE_NAME = 'lellow.db';
 
 export async function openSqliteDatabase(): Promise<DatabaseConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+  // Android mounts the app again when it recreates the activity. The cached connection would then
+  // have two owners, and the first one's garbage collection would close it.
+  const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
   return {
     execute: (script) => database.execAsync(script),
     async query(source, parameters) {
