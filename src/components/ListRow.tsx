@@ -106,7 +106,8 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
       <RowContent {...content} />
       <View>
         <Switch
-          aria-label={content.label}
+          // The native switch does not read `aria-label`.
+          accessibilityLabel={content.label}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

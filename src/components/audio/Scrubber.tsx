@@ -9,7 +9,7 @@ import type { ProfileColor, Recording } from '@/domain/types';
 import { useIsItemPlaying, useItemPositionMs, usePlayback } from '@/hooks/usePlayback';
 import { sizes, useProfilePalette } from '@/theme';
 
-import { createSliderProps } from './sliderAccessibility';
+import { createSliderProps } from '../sliderAccessibility';
 import { WaveformBars } from './WaveformBars';
 
 const DRAG_THRESHOLD = 6;

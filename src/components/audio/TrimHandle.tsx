@@ -6,7 +6,7 @@ import { TRIM_STEP_MS, type TrimEdge } from '@/audio/trimRange';
 import { formatPrecisePosition } from '@/domain/formatting';
 import { radii, sizes, type ProfilePalette } from '@/theme';
 
-import { createSliderProps } from './sliderAccessibility';
+import { createSliderProps } from '../sliderAccessibility';
 import { TRIM_EDGE_LABELS } from './TrimStepper';
 
 /** Most of a handle's touch target lies outside the range, so close handles stay separable. */

@@ -20,7 +20,7 @@ async function setUpDraft() {
 }
 
 async function adjustSlider(name, actionName) {
-  const slider = await screen.findByRole('slider', { name });
+  const slider = await screen.findByRole('adjustable', { name });
   act(() => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
@@ -84,10 +84,14 @@ test('Reset restores the whole recording', async () => {
   openRoute('/drafts');
   await pressButton(/^Trim the recording/);
   await pressButton('End earlier');
-  expect(screen.getByRole('slider', { name: 'End' })).toHaveAccessibilityValue({ text: '0:02.9' });
+  expect(screen.getByRole('adjustable', { name: 'End' })).toHaveAccessibilityValue({
+    text: '0:02.9',
+  });
 
   await pressButton('Reset');
-  expect(screen.getByRole('slider', { name: 'End' })).toHaveAccessibilityValue({ text: '0:03.0' });
+  expect(screen.getByRole('adjustable', { name: 'End' })).toHaveAccessibilityValue({
+    text: '0:03.0',
+  });
 });
 
 test('a screen reader moves the position', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } fro
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { createSliderProps } from '@/components/sliderAccessibility';
 import type { GrowthPoint } from '@/domain/growth';
 import type { ProfileColor } from '@/domain/types';
 import { spacing, useProfilePalette, useTheme } from '@/theme';
@@ -62,18 +63,14 @@ export function GrowthChart(props: Props): ReactNode {
 
   return (
     <View
-      accessible
-      role="slider"
+      {...createSliderProps({
+        label,
+        value: selectedIndex,
+        maxValue: points.length - 1,
+        valueText: selectionText,
+        onStep: (direction) => selectIndex(selectedIndex + direction),
+      })}
       tabIndex={0}
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={points.length - 1}
-      aria-valuenow={selectedIndex}
-      aria-valuetext={selectionText}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectTouchedMonth}

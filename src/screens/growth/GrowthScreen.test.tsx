@@ -29,7 +29,7 @@ async function openGrowth(wordCount: number, birthDate: string | null = '2024-09
   await pressButton('Growth');
 }
 
-const findChart = (name = 'Words by age') => screen.findByRole('slider', { name });
+const findChart = (name = 'Words by age') => screen.findByRole('adjustable', { name });
 
 test('the chart starts at the latest month of age', async () => {
   await openGrowth(3);
@@ -71,7 +71,7 @@ test('a changed word lists its forms and opens its details', async () => {
 test('one word gives no chart yet', async () => {
   await openGrowth(1);
   expect(await screen.findByText('The chart begins with the next word')).toBeVisible();
-  expect(screen.queryByRole('slider')).toBeNull();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });
 
 test('without words the screen leads back to the word list', async () => {

@@ -26,7 +26,7 @@ test('acceptance 5: a recording stops by itself at 60 s and plays back at that l
   await pressButton('Play the new recording');
   const [draft] = await getDrafts();
   expect(draft.audio.durationMs).toBe(60_000);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:00 of 1:00' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:00 of 1:00' });
   await waitFor(() => expect(services.player.state.isPlaying).toBe(true));
   expect(services.player.state.uri).toContain(draft.id);
 });

@@ -13,7 +13,8 @@ interface SliderOptions {
 export function createSliderProps(options: SliderOptions): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives `role: 'slider'` no adjustable trait, so VoiceOver could not change the value.
+    accessibilityRole: 'adjustable',
     'aria-label': options.label,
     'aria-valuemin': 0,
     'aria-valuemax': options.maxValue,
