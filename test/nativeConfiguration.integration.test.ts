@@ -41,6 +41,17 @@ test('the Android manifest requests only what the app uses', () => {
   ]);
 });
 
+test.each([
+  ['androidx.biometric', 'android.permission.USE_BIOMETRIC'],
+  ['firebase-messaging', 'com.google.android.c2dm.permission.RECEIVE'],
+  ['installreferrer', 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE'],
+  ['ShortcutBadger', 'android.permission.READ_APP_BADGE'],
+])('the Android manifest removes what %s would merge into it', (_library, permission) => {
+  expect(android.manifest.manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': permission, 'tools:node': 'remove' },
+  });
+});
+
 test('Android runs no foreground service', () => {
   expect(android.manifest.manifest.application[0].service).toBeUndefined();
 });
