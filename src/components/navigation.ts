@@ -1,4 +1,5 @@
 import { router, useNavigation, type NativeStackNavigationOptions } from 'expo-router';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '@/theme';
@@ -34,4 +35,13 @@ export function useCloseRoute(): () => void {
     if (navigation.canGoBack()) navigation.goBack();
     else goBack();
   };
+}
+
+/**
+ * Calls `onClose` when another route covers this one, as a link or a notification can cause.
+ * iOS then dismisses an open `Modal` without telling its owner.
+ */
+export function useCloseOnBlur(onClose: () => void): void {
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 }

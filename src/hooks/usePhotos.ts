@@ -8,6 +8,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
+import type { FileStore } from '@/services/files/FileStore';
 import { getMediaUri, storeMediaFile } from '@/storage/mediaFiles';
 
 import { useJournalQuery } from './journalQueries';
@@ -15,6 +16,7 @@ import { useApplication, useServices } from './useApplication';
 
 const STORE_PHOTO_KEY = ['storePhoto'];
 const PICKER_OWNER_KEY = 'photoPickerOwner';
+const SOURCE_PHOTO_PATH = 'sourcePhoto';
 
 /** The data is null while the file is not on this device. */
 export function usePhotoUri(mediaId: string): UseQueryResult<string | null> {
@@ -25,6 +27,12 @@ export function usePhotoUri(mediaId: string): UseQueryResult<string | null> {
 
 /** Resolves to the source photo's URI, or to null when there is none. */
 export type PhotoSource = () => Promise<string | null>;
+
+/** The full-size temporary copy can hold a location, and would outlive a deleted word. */
+async function deleteSourcePhoto(cache: FileStore, uri: string): Promise<void> {
+  await cache.moveFromUri(uri, SOURCE_PHOTO_PATH);
+  await cache.deleteFile(SOURCE_PHOTO_PATH);
+}
 
 /** Encodes the source's photo into the journal, and passes its media id to `onStored`. */
 export function useStorePhoto(
@@ -38,6 +46,9 @@ export function useStorePhoto(
       if (sourceUri === null) return;
       const encodedUri = await services.photoEncoder.encodePhoto(sourceUri);
       onStored(await storeMediaFile(journal, encodedUri, 'photo'));
+      await deleteSourcePhoto(services.cache, sourceUri).catch((error: unknown) =>
+        console.warn('deleteSourcePhoto failed', error),
+      );
     },
   });
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/screenTests';
@@ -150,4 +151,28 @@ describe('while the library is open', () => {
 
     expect(services.photoLibrary.hasPendingPhoto).toBe(true);
   });
+});
+
+test('the unprocessed copy of a chosen photo is deleted', async () => {
+  const { services, openForm } = await createDevice();
+  openForm();
+
+  await pressButton('Choose photo');
+  await findPhoto();
+
+  await waitFor(() =>
+    expect([...services.disk.keys()]).toEqual([expect.stringContaining('/documents/media/')]),
+  );
+});
+
+test('a link that covers the form closes the camera', async () => {
+  const { openForm } = await createDevice();
+  openForm();
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: 'Shutter' });
+
+  act(() => router.push('/join'));
+
+  await screen.findByRole('heading', { name: 'Join a family journal' });
+  expect(screen.queryByLabelText('Shutter', { includeHiddenElements: true })).toBeNull();
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, ThemeContext, themes } from '@/theme';
 
 import { AppText } from '../AppText';
+import { useCloseOnBlur } from '../navigation';
 import { RoundButton } from '../RoundButton';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 /** A full-screen surface for the camera and for viewing a photo, dark in both colour schemes. */
 export function PhotoModal({ title, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       animationType="fade"

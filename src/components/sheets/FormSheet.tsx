@@ -1,3 +1,5 @@
+import { isLiquidGlassAvailable } from 'expo-glass-effect';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -83,6 +85,8 @@ export function FormSheet({
   if (HAS_NATIVE_FORM_SHEET) {
     return (
       <View style={styles.nativeSheet}>
+        {/* Before Liquid Glass, iOS draws the area above a sheet black in both colour schemes. */}
+        {!isLiquidGlassAvailable() && <StatusBar style="light" />}
         {header}
         {content}
       </View>

@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import {
   createContext,
   use,
@@ -11,7 +10,10 @@ import {
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useCloseOnBlur } from '../navigation';
 import { BottomSheet } from './BottomSheet';
+
+const DISMISS_EVENT_TIMEOUT_MS = 500;
 
 interface SheetOptions<Result> {
   title: string;
@@ -73,16 +75,17 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     });
   }, []);
 
-  // Only iOS dismisses asynchronously and reports it through `onDismiss`.
+  // Only iOS dismisses asynchronously and reports it through `onDismiss`. That event may not come
+  // when the navigator has already dismissed the sheet, which would block every later sheet.
   useEffect(() => {
-    if (Platform.OS !== 'ios' && request?.phase === 'hidden') request.finish();
+    if (request?.phase !== 'hidden') return;
+    if (Platform.OS !== 'ios') return request.finish();
+    const timeout = setTimeout(request.finish, DISMISS_EVENT_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
   }, [request]);
 
   const dismissSheet = useCallback(() => closeRef.current?.(), []);
-
-  // A link or a notification can change the route beneath an open sheet.
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener('blur', dismissSheet), [navigation, dismissSheet]);
+  useCloseOnBlur(dismissSheet);
 
   return (
     <SheetContext value={showSheet}>
