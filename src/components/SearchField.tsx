@@ -40,6 +40,8 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         spellCheck={false}
         enterKeyHint="search"
         keyboardAppearance={colorScheme}
+        cursorColor={colors.primaryColor}
+        selectionHandleColor={colors.primaryColor}
         maxFontSizeMultiplier={getMaxFontScale('body')}
         style={styles.input}
       />

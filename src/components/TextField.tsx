@@ -45,6 +45,8 @@ export function TextField<Values extends FieldValues>({
         onChangeText={onChange}
         onBlur={onBlur}
         keyboardAppearance={colorScheme}
+        cursorColor={colors.primaryColor}
+        selectionHandleColor={colors.primaryColor}
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={getMaxFontScale(variant)}
         {...inputProps}

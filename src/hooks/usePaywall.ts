@@ -1,5 +1,6 @@
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
 import { JournalError, type JournalErrorCode } from '@/domain/JournalError';
@@ -38,6 +39,8 @@ export function usePaywall(): Paywall {
           resolve();
         }
       });
+      // On Android the form beneath keeps its focus, so its keyboard would cover the Paywall.
+      Keyboard.dismiss();
       router.push({ pathname: '/paywall', params: { need: feature } });
     });
   }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { loadEntitlementStore } from '@/billing/entitlementStore';
 import { createDraft, listDrafts } from '@/storage/drafts';
@@ -48,6 +49,18 @@ test('acceptance 2: with one profile on the free tier, Add profile opens the Pay
 
   expect(await findHeading('Room for every child')).toBeOnTheScreen();
   expect(screen).toHavePathnameWithParams('/paywall?need=extraProfiles');
+});
+
+test('opening the Paywall dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { services } = await setUpFullJournal();
+  renderApp({ services });
+  dismissKeyboard.mockClear();
+
+  await pressButton('Add profile');
+
+  await findHeading('Room for every child');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('buying Extra profiles continues to the profile editor', async () => {
