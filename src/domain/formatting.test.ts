@@ -67,6 +67,11 @@ test('times follow the device’s 24-hour setting rather than the locale', () =>
   expect(formatTimeOfDay('19:00')).toBe('19:00');
 });
 
+test('the hour after midnight is 00 where the engine formats h23 as h24', () => {
+  const { formatTimeOfDay } = createDateFormatter({ locale: 'en-GB', today, hourCycle: 'h24' });
+  expect(formatTimeOfDay('00:24')).toBe('00:24');
+});
+
 test.each([
   ['Pacific/Kiritimati', 'Today, 16:30'],
   ['Pacific/Pago_Pago', 'Yesterday, 15:30'],

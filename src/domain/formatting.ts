@@ -117,8 +117,9 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     if (date === today) return 'Today';
     return date === yesterday ? 'Yesterday' : formatShortDate(date);
   };
+  // On Android, Hermes formats `h23` as `h24`, where the hour after midnight is 24.
   const formatTimeOfDay = (time: string): string =>
-    timeFormat.format(Date.parse(`${today}T${time}:00Z`));
+    timeFormat.format(Date.parse(`${today}T${time}:00Z`)).replace(/^24/, '00');
 
   return {
     formatFullDate,
