@@ -47,13 +47,10 @@ const getSyncState = async ({ journal }, wordId) =>
 const waitUntilSynced = (device, wordId) =>
   device.waitUntil(async () => (await getSyncState(device, wordId)) === 'synced');
 
-/** Never answers, like a connection that has silently died. */
-const stallRequest = ({ signal }) =>
-  new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
-
+/** The push never answers and ignores its abort, like a response body that has silently died. */
 async function stallNextPush(owner, profileId) {
   const stalled = new Promise((resolve) =>
-    interceptNext(owner, 'POST /sync/push', (request) => (resolve(), stallRequest(request))),
+    interceptNext(owner, 'POST /sync/push', () => new Promise(() => resolve())),
   );
   const wordId = await addTestWord(owner.journal, profileId);
   await stalled;

@@ -18,11 +18,13 @@ export function createRunLoop(runStep: (signal: AbortSignal) => Promise<boolean>
   let stepController: AbortController | null = null;
   let activeRun: Promise<void> | null = null;
   let isRequested = false;
+  let waitingOperationCount = 0;
 
   async function runSteps(): Promise<void> {
     while (isRequested && !lifetime.signal.aborted) {
       await mutex.runExclusive(async () => {
-        if (lifetime.signal.aborted) return;
+        // A step can take minutes, so it lets a queued operation go first.
+        if (lifetime.signal.aborted || waitingOperationCount > 0) return;
         isRequested = false;
         stepController = new AbortController();
         if (await runStep(stepController.signal)) isRequested = true;
@@ -41,7 +43,11 @@ export function createRunLoop(runStep: (signal: AbortSignal) => Promise<boolean>
     },
     runExclusive(operation) {
       abortStep();
-      return mutex.runExclusive(() => operation(lifetime.signal));
+      waitingOperationCount += 1;
+      return mutex.runExclusive(() => {
+        waitingOperationCount -= 1;
+        return operation(lifetime.signal);
+      });
     },
     async stop() {
       lifetime.abort();
