@@ -5,6 +5,7 @@ import { pressButton } from '../support/pressButton';
 import { getButton, measurePlayback, recordTake } from '../support/recording';
 import {
   enterRecoveryCode,
+  goOffline,
   grantSubscription,
   joinAs,
   readSharedText,
@@ -66,8 +67,7 @@ test('acceptance 10: a child, word, recording and photo saved offline are pendin
 }) => {
   const phone = await openPhone();
   await grantSubscription(phone);
-  await phone.evaluate(() => document.fonts.ready);
-  await phone.context().setOffline(true);
+  await goOffline(phone);
 
   await createChild(phone);
   await recordWord(phone);
@@ -152,7 +152,7 @@ test('the recovery code brings every child and file to an empty phone, where the
   await pressButton(newPhone, /^Mila/);
   await pressButton(newPhone, /^pasketti, spaghetti/);
   await expectDecodedPhoto(newPhone);
-  await newPhone.context().setOffline(true);
+  await goOffline(newPhone);
   const output = await measurePlayback(newPhone, /^Play getty from/);
   expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
 });

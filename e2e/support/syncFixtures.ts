@@ -40,6 +40,12 @@ export function grantSubscription(page: Page) {
   );
 }
 
+/** A phone has its fonts in the bundle, whereas the preview fetches each one on first use. */
+export async function goOffline(page: Page) {
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+  await page.context().setOffline(true);
+}
+
 export function syncNow(page: Page) {
   return page.evaluate(() => devControls.application.sync.syncNow());
 }

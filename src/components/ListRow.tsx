@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -91,6 +92,27 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
+/** Below this width, in units of the text size, a button would leave the label too little room. */
+const MIN_WIDTH_FOR_INLINE_BUTTON = 340;
+
+interface ButtonRowProps extends ContentProps {
+  /** Without it the row is only text. */
+  button?: Omit<ComponentProps<typeof Button>, 'variant' | 'size' | 'style'>;
+}
+
+export function ButtonRow({ button, ...content }: ButtonRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const control = button && <Button {...button} variant="secondary" size="small" />;
+  if (width / fontScale >= MIN_WIDTH_FOR_INLINE_BUTTON)
+    return <ListRow {...content} trailing={control} />;
+  return (
+    <View>
+      <ListRow {...content} />
+      {control && <View style={styles.stackedButton}>{control}</View>}
+    </View>
+  );
+}
+
 interface SwitchRowProps extends ContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -151,6 +173,11 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.medium,
+  },
+  stackedButton: {
+    marginTop: -spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingBottom: spacing.small,
   },
   switchRow: { paddingVertical: spacing.small },
   disabled: { opacity: 0.45 },

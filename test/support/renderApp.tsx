@@ -11,11 +11,14 @@ import { createMemoryDatabase } from './sqlJsConnection';
 // Compiling SQLite takes real time, which a wait on the router's fake timers does not allow for.
 beforeAll(() => createMemoryDatabase().open());
 
-/** Renders the real routes. To start with data, open a test journal on `services` first. */
+/**
+ * Renders the real routes. To start with data, open a test journal on `services` first.
+ * A null `initialUrl` makes the router ask the system for the link that started the app.
+ */
 export function renderApp({
   services = createTestServices(),
   initialUrl = '/',
-}: { services?: TestServices; initialUrl?: string } = {}) {
+}: { services?: TestServices; initialUrl?: string | null } = {}) {
   let runningApplication: Application | undefined;
   function ApplicationProbe() {
     const application = useApplication();
@@ -32,7 +35,7 @@ export function renderApp({
   }
   return {
     services,
-    router: renderRouter('./app', { initialUrl, wrapper: Provider }),
+    router: renderRouter('./app', { initialUrl: initialUrl as string, wrapper: Provider }),
     /** Available once a screen is shown. Writes to its journal refresh the screens, as sync does. */
     getApplication: () => runningApplication!,
   };

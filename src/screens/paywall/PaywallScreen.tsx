@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
 import { classifyStoreError } from '@/billing/storeRequests';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useCloseRoute } from '@/components/navigation';
 import { Notice } from '@/components/Notice';

@@ -9,7 +9,7 @@ import { showErrorToast } from '@/components/toast';
 import { useAddRoutes } from '@/hooks/useAddRoutes';
 import { useProfiles } from '@/hooks/useProfiles';
 
-import { AccountNotices } from '../sync/AccountNotices';
+import { SyncAttentionNotice } from '../sync/SyncAttentionNotice';
 import { FirstLaunch } from './FirstLaunch';
 import { ProfileListCard } from './ProfileListCard';
 
@@ -26,7 +26,7 @@ export function ProfileListScreen(): ReactNode {
           title="Children"
           actions={<RoundButton icon="add" label="Add profile" onPress={addProfile} />}
         >
-          <AccountNotices />
+          <SyncAttentionNotice />
           {profiles.map((profile) => (
             <ProfileListCard key={profile.id} profile={profile} />
           ))}

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { describeError } from '@/components/describeError';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ButtonRow } from '@/components/ListRow';
 import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -42,23 +42,18 @@ function PhoneRow({ phone, onDisconnected }: RowProps): ReactNode {
   }
 
   const lastSeenDate = formatRelativeDate(toCalendarDate(phone.lastSeenAt));
+  const button = {
+    label: 'Disconnect',
+    accessibilityLabel: `Disconnect ${phone.deviceName}`,
+    isBusy: disconnection.isPending,
+    onPress: () => void confirmDisconnection(),
+  };
   return (
-    <ListRow
+    <ButtonRow
       icon="phone"
       label={phone.deviceName}
       description={phone.isCurrent ? 'This phone' : `Last used: ${lastSeenDate}`}
-      trailing={
-        !phone.isCurrent && (
-          <Button
-            label="Disconnect"
-            accessibilityLabel={`Disconnect ${phone.deviceName}`}
-            variant="secondary"
-            size="small"
-            isBusy={disconnection.isPending}
-            onPress={() => void confirmDisconnection()}
-          />
-        )
-      }
+      button={phone.isCurrent ? undefined : button}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -35,6 +35,7 @@ const formSchema = z.object({
 
 export function RecoverScreen(): ReactNode {
   const { pasteText } = useTextActions();
+  const navigation = useNavigation();
   const readStatus = useSyncStatusReader();
   const [initialAccountState] = useState(() => readStatus().accountState);
   const recovery = useSyncMutation((sync, code: string) => sync.recover(code));
@@ -46,8 +47,12 @@ export function RecoverScreen(): ReactNode {
 
   function showResult({ profileCount, isLapsed }: RecoveryResult): void {
     const isConsentNeeded = readStatus().profiles.some(({ state }) => state === 'awaitingConsent');
+    const isOverSyncScreen = navigation
+      .getState()
+      ?.routes.some(({ name }) => name === 'settings/sync');
     disableGuard();
-    router.dismissTo(isLapsed || isConsentNeeded ? '/settings/sync' : '/');
+    router.dismissTo(isOverSyncScreen ? '/settings/sync' : '/');
+    if (!isOverSyncScreen && (isLapsed || isConsentNeeded)) router.push('/settings/sync');
     if (isLapsed) showToast('Backup found. Renew to bring it back.', { tone: 'info' });
     else if (profileCount === 0) showToast('Connected. This backup is empty.', { tone: 'info' });
     else showToast(`Bringing back ${formatCount(profileCount, 'journal')}`);
@@ -66,7 +71,7 @@ export function RecoverScreen(): ReactNode {
       <SheetHeadline
         icon="key"
         title={TITLE}
-        message="Lellow showed it when you started Sync & Sharing."
+        message="You saved it when you started syncing. It brings your journals to this phone."
       />
       {(initialAccountState === 'connected' || initialAccountState === 'lapsed') && (
         <Notice
@@ -83,6 +88,8 @@ export function RecoverScreen(): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
           spellCheck={false}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="go"
           onSubmitEditing={restoreBackup}
         />

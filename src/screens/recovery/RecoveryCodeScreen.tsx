@@ -14,10 +14,12 @@ import { useSyncMutation, useSyncStatus } from '@/hooks/useSync';
 import { spacing } from '@/theme';
 
 const TITLE = 'Recovery code';
+const GROUPS_PER_LINE = 3;
 
 function NewCode({ code }: { code: string }): ReactNode {
   const { copyText, shareText } = useTextActions();
   const closeRoute = useCloseRoute();
+  const groups = code.split('-');
   const acknowledgement = useSyncMutation((sync) => sync.acknowledgeRecoveryCode());
   return (
     <FormSheet
@@ -31,9 +33,16 @@ function NewCode({ code }: { code: string }): ReactNode {
         message="If you lose this phone, this code brings every word back. Keep it somewhere else, like a password manager or on paper."
       />
       <Card accessible role="group" aria-label={`Recovery code: ${code}`} style={styles.code}>
-        {code.split('-').map((group, index) => (
-          <AppText key={index} variant="title" weight="semibold" isCentered style={styles.group}>
-            {group}
+        {[groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)].map((line, index) => (
+          <AppText
+            key={index}
+            variant="title"
+            weight="semibold"
+            isCentered
+            isTabular
+            style={styles.line}
+          >
+            {line.join(' - ')}
           </AppText>
         ))}
       </Card>
@@ -108,13 +117,8 @@ export function RecoveryCodeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.medium,
-    paddingVertical: spacing.extraLarge,
-  },
-  group: { flexGrow: 1, minWidth: '33%', letterSpacing: 2, fontVariant: ['tabular-nums'] },
+  code: { gap: spacing.small, paddingVertical: spacing.extraLarge },
+  line: { letterSpacing: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   action: { flexGrow: 1, minWidth: '45%' },
 });

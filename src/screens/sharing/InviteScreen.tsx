@@ -67,7 +67,7 @@ function CreatedInvite({
         </AppText>
       </Card>
       <Button
-        label="Send again"
+        label="Send the link"
         icon="share"
         variant="card"
         onPress={() => shareText(buildInviteMessage(profile, invite))}

@@ -120,6 +120,7 @@ export function JoinScreen({ linkText }: { linkText?: string }): ReactNode {
             control={control}
             name="code"
             label="Invite link or code"
+            placeholder="https://…"
             autoCapitalize="none"
             autoCorrect={false}
             keyboardType="url"

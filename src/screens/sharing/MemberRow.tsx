@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { ButtonRow } from '@/components/ListRow';
 import { useConfirmSheet } from '@/components/sheets/useConfirmSheet';
 import { showErrorToast, showToast } from '@/components/toast';
 import { toCalendarDate } from '@/domain/calendarDate';
@@ -24,7 +23,7 @@ interface Props {
   profile: ProfileSummary;
 }
 
-function RemoveButton({ member, profile }: Props): ReactNode {
+function useRemoveButton({ member, profile }: Props): ComponentProps<typeof ButtonRow>['button'] {
   const confirm = useConfirmSheet();
   const name = isolateText(getMemberName(member));
   const texts =
@@ -57,16 +56,12 @@ function RemoveButton({ member, profile }: Props): ReactNode {
     if (await confirm(texts)) removal.mutate();
   }
 
-  return (
-    <Button
-      label={texts.label}
-      accessibilityLabel={texts.accessibilityLabel}
-      variant="secondary"
-      size="small"
-      isBusy={removal.isPending}
-      onPress={() => void confirmRemoval()}
-    />
-  );
+  return {
+    label: texts.label,
+    accessibilityLabel: texts.accessibilityLabel,
+    isBusy: removal.isPending,
+    onPress: () => void confirmRemoval(),
+  };
 }
 
 export function MemberRow({ member, profile }: Props): ReactNode {
@@ -74,6 +69,7 @@ export function MemberRow({ member, profile }: Props): ReactNode {
   const { clock } = useServices();
   const { formatShortDate } = useDateFormatter();
   const authorName = usePreference('authorName');
+  const removeButton = useRemoveButton({ member, profile });
   const { role, status, isSelf, inviteExpiresAt } = member;
   const name = isSelf ? authorName : member.displayName;
 
@@ -85,7 +81,7 @@ export function MemberRow({ member, profile }: Props): ReactNode {
   }
 
   return (
-    <ListRow
+    <ButtonRow
       leading={
         status === 'invited' ? (
           <View style={styles.inviteCircle}>
@@ -100,10 +96,7 @@ export function MemberRow({ member, profile }: Props): ReactNode {
       }
       label={isSelf ? 'You' : getMemberName(member)}
       description={describeMember()}
-      trailing={
-        profile.role === 'owner' &&
-        role === 'editor' && <RemoveButton member={member} profile={profile} />
-      }
+      button={profile.role === 'owner' && role === 'editor' ? removeButton : undefined}
     />
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
+import { ButtonRow } from '@/components/ListRow';
 import { showErrorToast } from '@/components/toast';
 import type { ProfileSummary } from '@/domain/views';
 import { useSyncMutation } from '@/hooks/useSync';
@@ -42,23 +41,18 @@ export function ProfileSyncRow({ profile, status }: Props): ReactNode {
     (sync) => sync.setProfileConsent(profile.id, true),
     showErrorToast,
   );
+  const button = {
+    label: 'Back up',
+    accessibilityLabel: `Back up ${profile.name}`,
+    isBusy: consent.isPending,
+    onPress: () => consent.mutate(),
+  };
   return (
-    <ListRow
+    <ButtonRow
       leading={<Avatar profile={profile} size={sizes.rowAvatar} />}
       label={profile.name}
       description={describeProfileStatus(status)}
-      trailing={
-        status.state === 'keptLocal' && (
-          <Button
-            label="Back up"
-            accessibilityLabel={`Back up ${profile.name}`}
-            variant="secondary"
-            size="small"
-            isBusy={consent.isPending}
-            onPress={() => consent.mutate()}
-          />
-        )
-      }
+      button={status.state === 'keptLocal' ? button : undefined}
     />
   );
 }

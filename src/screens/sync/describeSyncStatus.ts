@@ -43,10 +43,9 @@ function hasNothingToSync({ accountState, profiles }: SyncStatus): boolean {
   return accountState === null && profiles.every(({ state }) => state !== 'active');
 }
 
-/** True when sync waits for something that the status itself does not name. */
-function hasOpenQuestion(status: SyncStatus): boolean {
+/** True when a word or profile syncs only after the parent acts, whatever the phase. */
+export function hasBlockedChanges(status: SyncStatus): boolean {
   return (
-    status.isPhoneReviewNeeded ||
     status.rejectedCount > 0 ||
     status.profiles.some(
       ({ role, state }) =>
@@ -61,7 +60,7 @@ export function getSyncLabel(status: SyncStatus): string {
     return `Offline, ${status.waitingCount.toLocaleString()} waiting`;
   }
   if (status.phase !== 'upToDate') return PHASE_LABELS[status.phase];
-  if (hasOpenQuestion(status)) return 'Needs attention';
+  if (hasBlockedChanges(status) || status.isPhoneReviewNeeded) return 'Needs attention';
   if (status.recoveryCode) return 'Save your code';
   return hasNothingToSync(status) ? 'Ready' : PHASE_LABELS.upToDate;
 }
@@ -92,7 +91,7 @@ function describeUpToDate(status: SyncStatus, formatter: DateFormatter): SyncSum
       steps: ['recover'],
     };
   }
-  const { lastSyncedAt, incomingFileCount, rejectedCount } = status;
+  const { lastSyncedAt, incomingFileCount } = status;
   const lines = [
     lastSyncedAt === null
       ? 'New words sync by themselves.'
@@ -103,7 +102,7 @@ function describeUpToDate(status: SyncStatus, formatter: DateFormatter): SyncSum
   return {
     icon: 'cloudDone',
     tone: 'success',
-    title: rejectedCount > 0 ? 'Almost up to date' : 'Up to date',
+    title: hasBlockedChanges(status) ? 'Almost up to date' : 'Up to date',
     message: lines.filter(Boolean).join('\n'),
     steps: ['syncNow'],
   };
@@ -168,7 +167,8 @@ export function describeSyncStatus(
               steps: ['openPurchases'],
             }
           : {
-              message: `Your subscription has ended. ${localNote} Renew to sync and share again.`,
+              message:
+                'Your subscription has ended. Everything on this phone and in your backup is kept. Renew to sync and share again.',
               steps: ['renew'],
             }),
       };

@@ -74,7 +74,7 @@ export function WordSyncNotice({ word, onShowHistory }: Props): ReactNode {
     <Notice
       tone="warning"
       title="Changed on two phones"
-      message="Someone else changed this word too, and their change was kept. History has both."
+      message="This word was also changed on another phone, and the later change was kept. History has both."
       action={{ label: 'See History', onPress: onShowHistory }}
       secondaryAction={dismissAction}
     />
