@@ -31,6 +31,8 @@ export interface PushPolicy {
   isStorageFull: boolean;
   /** Negative above the limit, and Infinity without one. */
   remainingWordCount: number;
+  /** Words that the push ends by deleting. The limit does not apply to them. */
+  deletedWordIds: Set<string>;
 }
 
 const APPLIED: ChangeResult = { status: 'applied' };
@@ -39,6 +41,10 @@ const UNMERGED_FIELDS = new Set(['createdAt', 'wordId', 'authorId', 'authorName'
 
 export function createRejection(code: RejectionCode): ChangeResult {
   return { status: 'rejected', code };
+}
+
+function exceedsWordLimit({ recordId }: Change, policy: PushPolicy): boolean {
+  return policy.remainingWordCount <= 0 && !policy.deletedWordIds.has(recordId);
 }
 
 function resolveAuthor({ fields }: ContentChange, policy: PushPolicy): Author {
@@ -83,7 +89,7 @@ function applyToMissingRecord(
   const parentError = validateParents(records, change);
   if (parentError) return createRejection(parentError);
   if (policy.isStorageFull && change.entity !== 'profile') return createRejection('storage_full');
-  if (change.entity === 'word' && policy.remainingWordCount <= 0) {
+  if (change.entity === 'word' && exceedsWordLimit(change, policy)) {
     return createRejection('word_limit_reached');
   }
   records.addRecord(createRecord(change, resolveAuthor(change, policy), policy.now));
@@ -131,7 +137,7 @@ function mergeChange(
   records: RecordSet,
   record: MergeableRecord,
   change: ChangeOf<'upsert' | 'snapshot' | 'delete' | 'restore'>,
-  { now, epoch }: PushPolicy,
+  { now, epoch, isOwner }: PushPolicy,
 ): boolean {
   const write = createWrite(record, change, now);
   const entries = 'fields' in change ? Object.entries(change.fields) : [];
@@ -146,6 +152,8 @@ function mergeChange(
     change.operation === 'delete'
       ? { deletedAt: now, seen: change }
       : change.operation === 'snapshot' && getDeletion(change, now);
+  // Only the owner may purge, and an early `deletedAt` would have the same effect.
+  if (deletion && !isOwner) deletion.deletedAt = now;
   const holdsDeletion = deletion
     ? deleteRecord(records, record, deletion, write)
     : restoreRecord(records, record, write);
@@ -174,7 +182,7 @@ function applyToExistingRecord(
     !isLiveWord(record) &&
     (change.operation === 'restore' ||
       (change.operation === 'snapshot' && !getDeletion(change, policy.now)));
-  if (isRestoringWord && policy.remainingWordCount <= 0) {
+  if (isRestoringWord && exceedsWordLimit(change, policy)) {
     return createRejection('word_limit_reached');
   }
   const isApplied =

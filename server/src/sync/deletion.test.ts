@@ -204,6 +204,15 @@ describe('purging a word', () => {
     expect(await editor.push(deleteWord(), createPurge(word))).toEqual([APPLIED, SUPERSEDED]);
   });
 
+  it("is not brought forward by the deletedAt of an editor's snapshot", async () => {
+    const editor = await owner.addEditor();
+    const seenIds = { seenVersionIds: [version.recordId], seenMediaIds: [mediaId] };
+    const startTime = server.getTime();
+    await editor.push({ ...createSnapshot(word, { deletedAt: 2 }, 900), ...seenIds });
+
+    expect(await getDeletedAt(word)).toBeGreaterThanOrEqual(startTime);
+  });
+
   it.each([
     ['an edit', () => createEdit(word, { meaning: 'sun' }, 900), createRejection('word_purged')],
     ['a restore', () => createRestore(word, 900), createRejection('word_purged')],

@@ -18,7 +18,7 @@ import { formatCursor, parseCursor } from './cursor.js';
 import { areChangesStoredVerbatim } from './verbatimChanges.js';
 import { isCompleteChange } from './recordFactory.js';
 import type { PushEnvelope, PushResponse } from './schemas.js';
-import { getRemainingWordCount } from './wordLimit.js';
+import { getRemainingWordCount, listDeletedWordIds } from './wordLimit.js';
 
 /** Locks the profile, which the owner's first push creates. */
 async function authorizePush(
@@ -81,6 +81,7 @@ async function writePush(
     isRestore,
     isStorageFull: caller.accountStorageBytes >= config.ACCOUNT_QUOTA_BYTES,
     remainingWordCount: isRestore ? Infinity : await getRemainingWordCount(transaction, caller),
+    deletedWordIds: listDeletedWordIds(changes),
   });
 
   const writeCount = records.changedRecords.size + Number(isMemberChanged);
