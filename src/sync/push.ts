@@ -9,6 +9,7 @@ import {
 } from '@/storage/sync/fullUpload';
 import { listSendableChanges, storePushOutcome, type PushOutcome } from '@/storage/sync/pushQueue';
 
+import { fetchProfileList } from './accountTasks';
 import { sendRequest, type Schemas } from './api';
 import { prefetch, yieldToEventLoop } from './prefetch';
 import type { SyncContext } from './SyncContext';
@@ -77,6 +78,13 @@ async function sendChanges(
   return { changes, results: data.results, cursor: data.cursor ?? cursor };
 }
 
+/** Whether the server holds a copy of the profile that this device has never pulled. */
+async function isMergeNeeded(context: SyncContext, session: ProfileSession): Promise<boolean> {
+  const { profileId, isRestoring, cursor } = session.profile;
+  if (isRestoring || cursor !== null) return false;
+  return (await fetchProfileList(context, session.token)).some(({ id }) => id === profileId);
+}
+
 /**
  * Sends a snapshot of every record, resuming after `uploadedWordId`, and returns the cursor. It
  * bypasses the outbox, which would otherwise hold a second copy of the journal.
@@ -89,11 +97,13 @@ export async function uploadAllRecords(
   const { journal } = context;
   const { profileId, role, isRestoring } = session.profile;
   const mode = isRestoring ? 'restore' : 'normal';
+  const isMerging = await isMergeNeeded(context, session);
   const readBatch = (afterWordId: string): Promise<UploadBatch> =>
     readUploadBatch(journal, profileId, {
       afterWordId,
       maxWordCount: UPLOAD_BATCH_WORD_COUNT,
       hasProfileRecord: role === 'owner' && afterWordId === '',
+      isMerging,
     });
 
   const counts = await countUploadWords(journal, profileId, uploadedWordId);

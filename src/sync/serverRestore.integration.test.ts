@@ -1,4 +1,4 @@
-import { deleteWord } from '@/storage/deletion';
+import { deleteVersion, deleteWord } from '@/storage/deletion';
 import { listHistory } from '@/storage/history';
 import { deleteProfile } from '@/storage/profiles';
 import { purgeDeletedItem } from '@/storage/purge';
@@ -84,6 +84,20 @@ test('words that were deleted or purged after the dump stay so', async () => {
 
   const { words } = await readContent(await openWitness(owner));
   expect(words).toMatchObject([{ id: deletedId, deletedAt: expect.any(Number) }]);
+});
+
+test("the dump's only version stays deleted when a later one has replaced it", async () => {
+  const { owner, wordId } = await openOwner();
+  const { currentVersion } = await getWordDetails(owner.journal, wordId);
+  await getServer().createDump();
+  const versionId = await addTestVersion(owner.journal, wordId);
+  await deleteVersion(owner.journal, currentVersion.id);
+  await owner.sync.syncNow();
+
+  await restoreServer();
+  await owner.sync.syncNow();
+
+  expect((await getWordDetails(owner.journal, wordId)).versions).toMatchObject([{ id: versionId }]);
 });
 
 test('a profile that was deleted after the dump stays deleted', async () => {

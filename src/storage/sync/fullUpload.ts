@@ -1,18 +1,9 @@
 import { and, count, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
-import {
-  listSeenIds,
-  type ChangedFields,
-  type IdentifiedChange,
-  type LocalChange,
-  type SeenIds,
-  type SyncEntity,
-} from '@/domain/changes';
+import type { IdentifiedChange, LocalChange } from '@/domain/changes';
 import { listMediaReferences, type WordMediaReference } from '@/domain/media';
-import type { Timestamp } from '@/domain/types';
 
 import { insertRows, isAmong } from '../database/bulk';
-import type { Session } from '../database/Database';
 import type { Journal } from '../Journal';
 import { enqueueTransfers } from '../outbox';
 import { profileColumns, versionColumns, wordColumns } from '../records';
@@ -26,6 +17,12 @@ import {
   words,
 } from '../schema';
 import type { PushOutcome } from './pushQueue';
+import {
+  createSnapshot,
+  createWordMergeChanges,
+  createWordSnapshots,
+  selectQueuedIds,
+} from './snapshots';
 
 export interface UploadBatch {
   changes: IdentifiedChange[];
@@ -35,51 +32,12 @@ export interface UploadBatch {
   lastWordId: string | null;
 }
 
-interface SnapshotSource extends ChangedFields {
-  id: string;
-  profileId?: string;
-  updatedAt: Timestamp;
-  serverUpdatedAt?: Timestamp | null;
-}
-
-type CreateSnapshot = (
-  entity: SyncEntity,
-  record: SnapshotSource,
-  wordId: string | null,
-  seenIds?: SeenIds,
-) => IdentifiedChange;
-
-/**
- * A snapshot stamps all its fields alike. A record with queued changes is therefore sent with its
- * earlier timestamp and as live; the outbox follows with those changes and their own timestamps.
- */
-async function prepareSnapshots(
-  journal: Journal,
-  session: Session,
-  profileId: string,
-): Promise<CreateSnapshot> {
-  const queuedChanges = await session
-    .select({ recordId: outbox.recordId, operation: sql<string>`action ->> 'operation'` })
-    .from(outbox)
-    .where(eq(outbox.profileId, profileId));
-  const changedIds = new Set(queuedChanges.map(({ recordId }) => recordId));
-  const deletedIds = new Set(
-    queuedChanges.filter(({ operation }) => operation === 'delete').map(({ recordId }) => recordId),
-  );
-  return (entity, record, wordId, seenIds) => {
-    const { id, profileId: _, updatedAt, serverUpdatedAt, ...fields } = record;
-    if (deletedIds.has(id)) fields.deletedAt = null;
-    return {
-      id: journal.cryptography.createId(),
-      entity,
-      recordId: id,
-      wordId,
-      updatedAt: changedIds.has(id)
-        ? (serverUpdatedAt ?? fields.createdAt ?? updatedAt)
-        : updatedAt,
-      action: { operation: 'snapshot', fields, ...seenIds },
-    };
-  };
+interface UploadRange {
+  afterWordId: string;
+  maxWordCount: number;
+  hasProfileRecord: boolean;
+  /** The server already holds the profile, with edits that this device may lack. */
+  isMerging: boolean;
 }
 
 function groupByWordId<Row extends { wordId: string }>(rows: Row[]): Map<string, Row[]> {
@@ -96,10 +54,9 @@ function groupByWordId<Row extends { wordId: string }>(rows: Row[]): Map<string,
 export function readUploadBatch(
   journal: Journal,
   profileId: string,
-  range: { afterWordId: string; maxWordCount: number; hasProfileRecord: boolean },
+  range: UploadRange,
 ): Promise<UploadBatch> {
   return journal.database.read(async (session) => {
-    const createSnapshot = await prepareSnapshots(journal, session, profileId);
     const profileRows = range.hasProfileRecord
       ? await session
           .select({ ...profileColumns, serverUpdatedAt: profiles.serverUpdatedAt })
@@ -125,21 +82,20 @@ export function readUploadBatch(
 
     const versionsByWord = groupByWordId(versionRows);
     const eventsByWord = groupByWordId(eventRows);
-    const wordChanges = wordRows.flatMap((word) => {
-      const wordVersions = versionsByWord.get(word.id) ?? [];
-      const wordEvents = eventsByWord.get(word.id) ?? [];
-      const hasDeletion = [word, ...wordVersions].some(({ deletedAt }) => deletedAt !== null);
-      const seenIds = hasDeletion ? listSeenIds(wordVersions, wordEvents) : undefined;
-      return [
-        createSnapshot('word', word, word.id, seenIds),
-        ...wordVersions.map((version) => createSnapshot('version', version, word.id, seenIds)),
-        ...wordEvents.map((event) =>
-          createSnapshot('historyEvent', { ...event, updatedAt: event.at }, word.id),
-        ),
-      ];
-    });
+    const queuedIds = await selectQueuedIds(session, profileId, wordIds);
+    const createWordChanges = range.isMerging ? createWordMergeChanges : createWordSnapshots;
+    const changes = [
+      ...profileRows.map((row) => createSnapshot(queuedIds, 'profile', row, null)),
+      ...wordRows.flatMap((word) =>
+        createWordChanges(queuedIds, {
+          word,
+          versions: versionsByWord.get(word.id) ?? [],
+          historyEvents: eventsByWord.get(word.id) ?? [],
+        }),
+      ),
+    ];
     return {
-      changes: [...profileRows.map((row) => createSnapshot('profile', row, null)), ...wordChanges],
+      changes: changes.map((change) => ({ ...change, id: journal.cryptography.createId() })),
       media: listMediaReferences({
         profiles: profileRows,
         words: wordRows,
@@ -161,7 +117,8 @@ export function storeUploadOutcome(
 ): Promise<void> {
   const rejectedRows = changes.flatMap((change, index) => {
     const result = results[index];
-    return result?.status === 'rejected'
+    // A snapshot holds the values of the edits that follow it.
+    return result?.status === 'rejected' && change.action.operation === 'snapshot'
       ? { ...change, profileId, rejectionCode: result.code }
       : [];
   });
