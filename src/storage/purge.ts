@@ -2,9 +2,11 @@ import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { DAY_MS } from '@/domain/calendarDate';
+import type { LocalChange } from '@/domain/changes';
 import { JournalError } from '@/domain/JournalError';
 import { DELETED_RETENTION_DAYS } from '@/domain/limits';
 import { listMediaReferences, type MediaReference } from '@/domain/media';
+import type { Timestamp } from '@/domain/types';
 import type { DeletedItem } from '@/domain/views';
 
 import { insertRows, isAmong } from './database/bulk';
@@ -15,7 +17,7 @@ import { writeAndReleaseMedia } from './mediaFiles';
 import { enqueueWork } from './outbox';
 import { requireProfile } from './profileQueries';
 import { refreshWordSummaries } from './records';
-import { historyEvents, profiles, tombstones, versions, words } from './schema';
+import { historyEvents, outbox, profiles, tombstones, versions, words } from './schema';
 import { requireVersion } from './versions';
 
 /**
@@ -59,6 +61,14 @@ export async function purgeRecords(
   });
 }
 
+function createPurgeChange(
+  entity: LocalChange['entity'],
+  recordId: string,
+  updatedAt: Timestamp,
+): LocalChange {
+  return { entity, recordId, wordId: null, updatedAt, action: { operation: 'purge' } };
+}
+
 /** "Delete now": permanently deletes an entry of Recently deleted. */
 export function purgeDeletedItem(
   journal: Journal,
@@ -74,7 +84,7 @@ export function purgeDeletedItem(
     }
     const updatedAt = getNextUpdatedAt(journal, record);
     await enqueueWork(journal, session, record.profileId, () => ({
-      changes: [{ entity, recordId: id, wordId: null, updatedAt, action: { operation: 'purge' } }],
+      changes: [createPurgeChange(entity, id, updatedAt)],
     }));
     return purgeRecords(session, record.profileId, {
       wordIds: entity === 'word' ? [id] : [],
@@ -84,8 +94,8 @@ export function purgeDeletedItem(
 }
 
 /**
- * The device's clock may be wrong, so the server decides while a profile syncs, and nothing goes
- * while its word has unsent changes or files.
+ * The device's clock may be wrong, so the server decides while a profile syncs. A member cannot
+ * send a purge, so a read-only copy keeps a word that has unsent changes or files.
  */
 function canExpireLocally(profileId: SQLiteColumn, wordId: SQLiteColumn): SQL {
   return sql`not exists (
@@ -93,8 +103,29 @@ function canExpireLocally(profileId: SQLiteColumn, wordId: SQLiteColumn): SQL {
       where s.profile_id = ${profileId} and s.stop_reason is null
         and (p.role = 'editor' or exists (select 1 from sync_account where state = 'connected'))
     )
-    and not exists (select 1 from outbox o where o.profile_id = ${profileId} and o.word_id = ${wordId})
-    and not exists (select 1 from media_transfers t where t.word_id = ${wordId} and t.direction = 'upload')`;
+    and (
+      exists (select 1 from profiles p where p.id = ${profileId} and p.role = 'owner')
+      or not exists (select 1 from outbox o where o.profile_id = ${profileId} and o.word_id = ${wordId})
+        and not exists (select 1 from media_transfers t where t.word_id = ${wordId} and t.direction = 'upload')
+    )`;
+}
+
+/** An unsent delete would give a record that has expired here another 30 days on the server. */
+async function enqueuePurgesAfterDeletes(
+  journal: Journal,
+  session: Session,
+  profileId: string,
+  recordIds: string[],
+): Promise<void> {
+  if (recordIds.length === 0) return;
+  const deletes = await session
+    .selectDistinct({ entity: outbox.entity, recordId: outbox.recordId })
+    .from(outbox)
+    .where(and(isAmong(outbox.recordId, recordIds), sql`action ->> 'operation' = 'delete'`));
+  const now = journal.clock.getTime();
+  await enqueueWork(journal, session, profileId, () => ({
+    changes: deletes.map(({ entity, recordId }) => createPurgeChange(entity, recordId, now)),
+  }));
 }
 
 /** Permanently deletes what has been in Recently deleted for 30 days. */
@@ -117,6 +148,7 @@ export function purgeExpiredItems(journal: Journal): Promise<void> {
       const listIds = (rows: typeof expiredWords): string[] =>
         rows.filter(({ profileId }) => profileId === profile.id).map(({ id }) => id);
       const ids = { wordIds: listIds(expiredWords), versionIds: listIds(expiredVersions) };
+      await enqueuePurgesAfterDeletes(journal, session, profile.id, Object.values(ids).flat());
       references.push(await purgeRecords(session, profile.id, ids));
     }
     return references.flat();

@@ -1,5 +1,11 @@
 import { DAY_MS } from '@/domain/calendarDate';
-import { deleteVersion, deleteWord, listDeletedItems, restoreWord } from '@/storage/deletion';
+import {
+  deleteVersion,
+  deleteWord,
+  listDeletedItems,
+  restoreVersion,
+  restoreWord,
+} from '@/storage/deletion';
 import { listHistory } from '@/storage/history';
 import { getProfile } from '@/storage/profileQueries';
 import { purgeDeletedItem, purgeExpiredItems } from '@/storage/purge';
@@ -246,6 +252,23 @@ describe('rejected changes', () => {
     expect(await getDetails(owner, rejectedId)).toMatchObject({ correctWord: 'sixth' });
   });
 
+  test('a word over the limit is sent by itself once another word is deleted', async () => {
+    const { owner, member, wordId, rejectedId } = await rejectMemberWord();
+    await deleteWord(owner.journal, wordId);
+    await syncInOrder(owner, member, owner);
+
+    expect(await getDetails(owner, rejectedId)).toMatchObject({ correctWord: 'sixth' });
+  });
+
+  test('a word over the limit stops waiting once it is deleted', async () => {
+    const { member, rejectedId } = await rejectMemberWord();
+    await deleteWord(member.journal, rejectedId);
+    await member.sync.syncNow();
+
+    expect(member.status).toMatchObject({ waitingCount: 0, rejectedCount: 0 });
+    expect(await listDeletedItems(member.journal)).toMatchObject([{ id: rejectedId }]);
+  });
+
   test("a member's phone refuses new words once it knows the owner's limit", async () => {
     const { member, profileId } = await rejectMemberWord();
 
@@ -335,13 +358,46 @@ describe('deleting', () => {
     expect(await hashFile(owner.journal, { mediaId: audio.mediaId, kind: 'audio' })).not.toBeNull();
   });
 
-  test.each([
-    ['while the profile syncs', 'active'],
-    ['with unsent work during a lapse', 'ended'],
-  ])('a clock that jumps ahead purges nothing %s', async (_, subscriptionStatus) => {
-    const { owner, profileId } = await openOwner();
-    owner.verifySubscription(subscriptionStatus);
-    const wordId = await addTestWord(owner.journal, profileId);
+  test('a word restored during a lapse outlives its purge on the server', async () => {
+    const { owner, member, wordId, recording } = await openFamily();
+    const audio = await addRecording(owner.journal);
+    const { currentVersion } = await getDetails(owner, wordId);
+    await updateVersion(owner.journal, currentVersion.id, { audio });
+    await addTestVersion(owner.journal, wordId);
+    await updateWord(owner.journal, wordId, { meaning: 'dinner' });
+    await deleteWord(owner.journal, wordId);
+    await owner.sync.syncNow();
+    owner.verifySubscription('ended');
+    await owner.sync.syncNow();
+    await restoreWord(owner.journal, wordId);
+
+    await advanceClocks(40 * DAY_MS);
+    owner.verifySubscription('active');
+    await syncInOrder(owner, member);
+
+    const { words, historyEvents } = await readContent(member);
+    expect(words).toMatchObject([{ meaning: 'dinner', deletedAt: null }]);
+    expect(await listChildForms(member, words[0].id)).toEqual(['pasketti', 'sketti']);
+    expect(historyEvents).toHaveLength(4);
+    expect(await hashFile(member.journal, recording)).not.toBeNull();
+    expect(await hashFile(member.journal, { ...recording, mediaId: audio.mediaId })).not.toBeNull();
+  });
+
+  test('a version restored offline outlives its purge on the server', async () => {
+    const { owner, member, wordId } = await openFamily();
+    const versionId = await addTestVersion(owner.journal, wordId);
+    await deleteVersion(owner.journal, versionId);
+    await syncInOrder(owner, member);
+    await restoreVersion(member.journal, versionId);
+
+    await advanceClocks(40 * DAY_MS);
+    await syncInOrder(member, owner);
+
+    expect(await listChildForms(owner, wordId)).toEqual(['pasketti', 'sketti']);
+  });
+
+  test('a clock that jumps ahead purges nothing while the profile syncs', async () => {
+    const { owner, wordId } = await openOwner();
     await deleteWord(owner.journal, wordId);
     await owner.sync.syncNow();
 
@@ -349,6 +405,23 @@ describe('deleting', () => {
     await purgeExpiredItems({ ...owner.journal, clock });
 
     await expect(restoreWord(owner.journal, wordId)).resolves.toBeUndefined();
+  });
+
+  test('a word deleted during a lapse expires, and stays gone after a renewal', async () => {
+    const { owner, wordId, recording } = await openOwner();
+    owner.verifySubscription('ended');
+    await owner.sync.syncNow();
+    await deleteWord(owner.journal, wordId);
+    await advanceClocks(31 * DAY_MS);
+
+    await purgeExpiredItems(owner.journal);
+    expect(await listDeletedItems(owner.journal)).toEqual([]);
+    expect(await hashFile(owner.journal, recording)).toBeNull();
+
+    owner.verifySubscription('active');
+    await owner.sync.syncNow();
+    expect(await readContent(owner)).toMatchObject({ words: [], versions: [] });
+    expect(owner.status.waitingCount).toBe(0);
   });
 
   test('during a lapse, a synced deletion expires on the phone', async () => {

@@ -84,15 +84,14 @@ async function storeServerMedia(
   await enqueueLostFiles(session, profileId, purgedIds.media);
 }
 
-/** Words that were rejected for the limit go out again when the limit rises. */
+/** Words that were rejected for the limit go out again once there is room. */
 async function storeWordLimit(
   session: Session,
   profileId: string,
   remainingWordCount: number | null,
-  previousMaxWordCount: number | null,
 ): Promise<void> {
   // The server's remainder does not count this device's unsent words.
-  const [maxWordCount] = await session.get<[number | null]>(sql`
+  const [hasRejectedWord] = await session.get<[number]>(sql`
     update synced_profiles set max_word_count = ${remainingWordCount} + (
       select count(*) from words
       where profile_id = ${profileId} and deleted_at is null and id not in (
@@ -100,9 +99,11 @@ async function storeWordLimit(
           and (action ->> 'operation' = 'restore' or action ->> '$.fields.createdAt' is not null)
       )
     ) where profile_id = ${profileId}
-    returning max_word_count
+    returning exists (
+      select 1 from outbox where profile_id = ${profileId} and rejection_code = 'word_limit_reached'
+    )
   `);
-  if ((maxWordCount ?? Infinity) > (previousMaxWordCount ?? Infinity)) {
+  if (hasRejectedWord && remainingWordCount !== 0) {
     await requeueRejections(session, { profileId });
   }
 }
@@ -152,7 +153,7 @@ export function storePulledPage(
         : [];
     await storeServerMedia(session, profileId, records);
     if (!page.hasMore && (page.remainingWordCount ?? state.maxWordCount) !== null) {
-      await storeWordLimit(session, profileId, page.remainingWordCount, state.maxWordCount);
+      await storeWordLimit(session, profileId, page.remainingWordCount);
     }
     return [...avatars, ...purgedFiles];
   });

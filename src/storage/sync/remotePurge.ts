@@ -18,20 +18,27 @@ interface PurgedIds {
   versionIds: string[];
 }
 
-/** Returns the versions that the purge would take before the server ever held their content. */
+/** Returns what the purge would take although this device has added or restored it since. */
 async function selectUnsentRecords(
   session: Session,
+  profileId: string,
   { wordIds, versionIds }: PurgedIds,
   pendingChanges: LocalChange[],
 ): Promise<WordRecords> {
   const unsentVersionIds = pendingChanges.flatMap((change) => getRecordedVersionId(change) ?? []);
+  const restoredIds = pendingChanges
+    .filter(({ action }) => action.operation === 'restore')
+    .map(({ recordId }) => recordId);
   const unsentVersions = await session
     .select(versionColumns)
     .from(versions)
     .innerJoin(words, eq(words.id, versions.wordId))
     .where(
       and(
-        isAmong(versions.id, unsentVersionIds),
+        or(
+          isAmong(versions.id, [...unsentVersionIds, ...restoredIds]),
+          isAmong(versions.wordId, restoredIds),
+        ),
         or(isAmong(versions.id, versionIds), isAmong(versions.wordId, wordIds)),
         isNull(versions.deletedAt),
         isNull(words.deletedAt),
@@ -51,8 +58,18 @@ async function selectUnsentRecords(
       .from(historyEvents)
       .where(
         and(
-          isAmong(historyEvents.id, pendingIds),
-          isAmong(historyEvents.versionId, keptVersionIds),
+          eq(historyEvents.profileId, profileId),
+          isAmong(historyEvents.wordId, parentIds),
+          or(
+            isAmong(historyEvents.versionId, keptVersionIds),
+            and(isNull(historyEvents.versionId), isAmong(historyEvents.wordId, wordIds)),
+          ),
+          // A restored record keeps its whole history, any other only the unsent events.
+          or(
+            isAmong(historyEvents.id, pendingIds),
+            isAmong(historyEvents.versionId, restoredIds),
+            isAmong(historyEvents.wordId, restoredIds),
+          ),
         ),
       ),
   };
@@ -68,17 +85,20 @@ async function dropMissingFiles(journal: Journal, records: WordRecords): Promise
     missingIds.has(mediaId) ? null : mediaId;
   return {
     words: records.words.map((word) => ({ ...word, photoMediaId: keepId(word.photoMediaId) })),
-    versions: records.versions,
+    versions: records.versions.map((version) =>
+      missingIds.has(version.audio?.mediaId ?? null) ? { ...version, audio: null } : version,
+    ),
     historyEvents: records.historyEvents.map((event) => ({
       ...event,
       oldMediaId: keepId(event.oldMediaId),
+      newMediaId: keepId(event.newMediaId),
     })),
   };
 }
 
 /**
  * Applies the server's tombstones and returns the files that the removed rows named. An unsent
- * version or recording is re-created under a new id, with its word if that was purged too.
+ * version, recording or restore is re-created under a new id, with its word if that was purged too.
  */
 export async function applyRemotePurge(
   journal: Journal,
@@ -88,7 +108,7 @@ export async function applyRemotePurge(
   pendingChanges: LocalChange[],
 ): Promise<MediaReference[]> {
   const { wordIds, versionIds } = purgedIds;
-  const unsentRecords = await selectUnsentRecords(session, purgedIds, pendingChanges);
+  const unsentRecords = await selectUnsentRecords(session, profileId, purgedIds, pendingChanges);
   const releasedReferences = await purgeRecords(session, profileId, purgedIds);
   await session
     .delete(outbox)
