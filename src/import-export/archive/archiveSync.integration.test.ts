@@ -1,4 +1,6 @@
-import { deleteWord } from '@/storage/deletion';
+import { DAY_MS } from '@/domain/calendarDate';
+import { getMediaPath } from '@/domain/media';
+import { deleteVersion, deleteWord } from '@/storage/deletion';
 import { deleteProfile } from '@/storage/profiles';
 import { purgeDeletedItem } from '@/storage/purge';
 import { updateVersion } from '@/storage/versions';
@@ -6,7 +8,7 @@ import { getWordDetails } from '@/storage/wordQueries';
 import { updateWord } from '@/storage/words';
 
 import { dumpJournal, exportBytes, importBytes } from '../../../test/support/archives';
-import { addTestWord, openTestJournal } from '../../../test/support/journal';
+import { addTestVersion, addTestWord, openTestJournal } from '../../../test/support/journal';
 import { createTestStorageServices } from '../../../test/support/storageServices';
 import {
   addPhoto,
@@ -111,6 +113,96 @@ test('recovery brings a phone that restored an older archive up to date', async 
 
   expect(await listCorrectWords(phone, profileId)).toEqual(['pasta']);
   await expectSameJournal(owner, phone);
+});
+
+describe('recovery on a phone that has edited an imported archive', () => {
+  async function openDivergedPhones() {
+    const { owner, profileId, wordId } = await openOwner();
+    const phone = await openDevice();
+    await importBytes(phone.journal, await exportBytes(owner.journal, profileId));
+    async function mergePhones() {
+      await owner.sync.syncNow();
+      await connectOwnerPhone(owner, phone);
+      await phone.sync.setProfileConsent(profileId, true);
+      await syncInOrder(phone, owner, phone);
+    }
+    const { currentVersion } = (await getWordDetails(owner.journal, wordId))!;
+    return { owner, phone, wordId, versionId: currentVersion.id, mergePhones };
+  }
+
+  test('keeps the edits that both phones made to different fields', async () => {
+    const { owner, phone, wordId, versionId, mergePhones } = await openDivergedPhones();
+    const audio = await addRecording(owner.journal);
+    await updateWord(owner.journal, wordId, { correctWord: 'pasta' });
+    await updateWord(phone.journal, wordId, { meaning: 'dinner' });
+    await updateVersion(phone.journal, versionId, { childForm: 'basketti' });
+    await updateVersion(owner.journal, versionId, { audio });
+
+    await mergePhones();
+
+    expect(await getWordDetails(phone.journal, wordId)).toMatchObject({
+      correctWord: 'pasta',
+      meaning: 'dinner',
+      currentVersion: { childForm: 'basketti', audio },
+      syncState: 'synced',
+    });
+    await expectSameJournal(owner, phone);
+  });
+
+  test('sends its deletions', async () => {
+    const { owner, phone, wordId, versionId, mergePhones } = await openDivergedPhones();
+    const id = await addTestVersion(phone.journal, wordId);
+    await deleteVersion(phone.journal, versionId);
+
+    await mergePhones();
+
+    expect(await getWordDetails(owner.journal, wordId)).toMatchObject({ versions: [{ id }] });
+  });
+
+  test('does not bring back a purged word for an edit', async () => {
+    const { owner, phone, wordId, mergePhones } = await openDivergedPhones();
+    await deleteWord(owner.journal, wordId);
+    await purgeDeletedItem(owner.journal, { entity: 'word', id: wordId });
+    await updateWord(phone.journal, wordId, { meaning: 'dinner' });
+
+    await mergePhones();
+
+    expect((await readContent(phone)).words).toEqual([]);
+    expect(phone.status.waitingCount).toBe(0);
+  });
+});
+
+test('a file that only an archive still has reaches the family', async () => {
+  const { owner, member, profileId } = await openFamily();
+  const audio = await addRecording(owner.journal);
+  await addTestWord(owner.journal, profileId, { correctWord: 'dog', audio });
+  const archive = await exportBytes(owner.journal, profileId);
+  // The record reaches the server, and its file never does.
+  await owner.journal.documents.deleteFile(getMediaPath({ mediaId: audio.mediaId, kind: 'audio' }));
+  await owner.sync.syncNow();
+  const phone = await openDevice();
+  await connectOwnerPhone(owner, phone);
+
+  await importBytes(phone.journal, archive);
+  await syncInOrder(phone, member);
+
+  expect(phone.status.incomingFileCount).toBe(0);
+  await expectSameJournal(phone, member);
+});
+
+test('an archive from a phone whose clock was ahead undoes no later edit', async () => {
+  let clockLeadMs = 0;
+  const clock = { getTime: () => Date.now() + clockLeadMs };
+  const { owner, member, profileId, wordId } = await openFamily({ clock });
+  clockLeadMs = DAY_MS;
+  await updateWord(member.journal, wordId, { meaning: 'lunch' });
+  const archive = await exportBytes(member.journal, profileId);
+  await syncInOrder(member, owner);
+  await updateWord(owner.journal, wordId, { meaning: 'dinner' });
+
+  await importBytes(owner.journal, archive);
+
+  expect(await getWordDetails(owner.journal, wordId)).toMatchObject({ meaning: 'dinner' });
 });
 
 test('a member’s copy uploads to their own account without a conflict', async () => {

@@ -6,6 +6,7 @@ import { isProfileSynced } from '@/storage/archiveRecords';
 import type { Journal } from '@/storage/Journal';
 import { deleteReleasedMedia, hasMediaFile, releaseMedia } from '@/storage/mediaFiles';
 import { findProfile, requireProfile } from '@/storage/profileQueries';
+import { enqueueLostFiles } from '@/storage/sync/mediaQueue';
 
 import { createYielder, type Yielder } from '../createYielder';
 import { runInTemporaryDirectory, type TransferOptions } from '../temporaryFiles';
@@ -85,7 +86,7 @@ async function stageArchive(context: ImportContext, zipPath: string): Promise<St
 /** Stores every record in one transaction. Adds a replaced avatar to `releasedMedia`. */
 function commitArchive(
   { journal, directory, yieldIfDue, onProgress }: ImportContext,
-  { manifest, idOffset }: StagedArchive,
+  { manifest, idOffset, newMedia }: StagedArchive,
   releasedMedia: MediaReference[],
 ): Promise<Omit<ArchiveImport, 'addedFileCount'>> {
   return journal.database.write(async (session) => {
@@ -113,6 +114,11 @@ function commitArchive(
       const storedShare = (index + 1) / manifest.pages.length;
       onProgress(STAGING_PROGRESS_SHARE + (1 - STAGING_PROGRESS_SHARE) * storedShare);
       await yieldIfDue();
+    }
+    if (target.isSynced) {
+      // A stored record may name a file that never reached the server.
+      const mediaIds = newMedia.map(({ mediaId }) => mediaId);
+      await enqueueLostFiles(session, profileId, mediaIds);
     }
     const { name: profileName } = await requireProfile(session, profileId);
     const { partNumber, isLastPart } = manifest;

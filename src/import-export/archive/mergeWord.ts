@@ -1,11 +1,13 @@
 import type { LocalChange } from '@/domain/changes';
-import type { HistoryEvent, Timestamp, Version, Word } from '@/domain/types';
+import {
+  createEditTimeLookup,
+  EDITABLE_VERSION_FIELDS,
+  EDITABLE_WORD_FIELDS,
+} from '@/domain/fieldEdits';
+import type { HistoryEvent, Version, Word } from '@/domain/types';
 import type { WordBundle } from '@/storage/archiveRecords';
 import { createUpsertChange } from '@/storage/outbox';
 import type { WordRecords } from '@/storage/records';
-
-const WORD_FIELDS = ['correctWord', 'meaning', 'photoMediaId'] as const;
-const VERSION_FIELDS = ['childForm', 'heardOn', 'audio'] as const;
 
 export interface WordMerge {
   created: WordRecords;
@@ -15,21 +17,9 @@ export interface WordMerge {
   keptDeletedCount: number;
 }
 
-/** When each field was last edited, by `<record id>.<field>`. */
-type EditTimes = Map<string, Timestamp>;
-
-function getEditedField({ type, field }: HistoryEvent): string | null {
-  if (type === 'photoChanged') return 'photoMediaId';
-  return type === 'recordingReplaced' || field === 'trim' ? 'audio' : field;
-}
-
-function collectEditTimes({ historyEvents }: WordBundle): EditTimes {
-  const editTimes: EditTimes = new Map();
-  for (const event of historyEvents) {
-    const key = `${event.versionId ?? event.wordId}.${getEditedField(event)}`;
-    editTimes.set(key, Math.max(event.at, editTimes.get(key) ?? 0));
-  }
-  return editTimes;
+function listUnsharedEvents(bundle: WordBundle, otherBundle: WordBundle): HistoryEvent[] {
+  const otherIds = new Set(otherBundle.historyEvents.map(({ id }) => id));
+  return bundle.historyEvents.filter(({ id }) => !otherIds.has(id));
 }
 
 function isSameValue(first: unknown, second: unknown): boolean {
@@ -54,8 +44,10 @@ export function mergeWord(archived: WordBundle, stored: WordBundle | undefined):
     const { word, versions, historyEvents } = archived;
     return { ...merge, created: { words: [word], versions, historyEvents } };
   }
-  const archivedTimes = collectEditTimes(archived);
-  const storedTimes = collectEditTimes(stored);
+  // An edit that both sides know decides nothing, even if a wrong clock has dated it last.
+  merge.created.historyEvents = listUnsharedEvents(archived, stored);
+  const getArchivedTime = createEditTimeLookup(merge.created.historyEvents);
+  const getStoredTime = createEditTimeLookup(listUnsharedEvents(stored, archived));
 
   function mergeRecord<Item extends Word | Version>(
     entity: 'word' | 'version',
@@ -67,9 +59,9 @@ export function mergeWord(archived: WordBundle, stored: WordBundle | undefined):
       merge.keptDeletedCount += 1;
     }
     const newerFieldNames = fieldNames.filter((name) => {
-      const key = `${storedRecord.id}.${name}`;
+      const { id } = storedRecord;
       const leadMs =
-        (archivedTimes.get(key) ?? 0) - (storedTimes.get(key) ?? 0) ||
+        (getArchivedTime(id, name) ?? 0) - (getStoredTime(id, name) ?? 0) ||
         archivedRecord.updatedAt - storedRecord.updatedAt;
       return leadMs > 0 && !isSameValue(archivedRecord[name], storedRecord[name]);
     });
@@ -82,17 +74,15 @@ export function mergeWord(archived: WordBundle, stored: WordBundle | undefined):
     return [record];
   }
 
-  merge.updated.words = mergeRecord('word', archived.word, stored.word, WORD_FIELDS);
+  merge.updated.words = mergeRecord('word', archived.word, stored.word, EDITABLE_WORD_FIELDS);
   const storedVersions = new Map(stored.versions.map((version) => [version.id, version]));
   for (const version of archived.versions) {
     const storedVersion = storedVersions.get(version.id);
     if (!storedVersion) merge.created.versions.push(version);
     else
       merge.updated.versions.push(
-        ...mergeRecord('version', version, storedVersion, VERSION_FIELDS),
+        ...mergeRecord('version', version, storedVersion, EDITABLE_VERSION_FIELDS),
       );
   }
-  const storedEventIds = new Set(stored.historyEvents.map(({ id }) => id));
-  merge.created.historyEvents = archived.historyEvents.filter(({ id }) => !storedEventIds.has(id));
   return merge;
 }
