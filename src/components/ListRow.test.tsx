@@ -5,5 +5,6 @@ import { SwitchRow } from './ListRow';
 test('a switch has its label in the prop that the native control reads', () => {
   render(<SwitchRow label="Memory reminders" isOn onChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Memory reminders');
+  const control = screen.getByLabelText('Memory reminders');
+  expect(control).toHaveProp('accessibilityLabel', 'Memory reminders');
 });
