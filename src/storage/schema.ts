@@ -68,6 +68,7 @@ export const words = sqliteTable(
     index('words_by_version_count')
       .on(table.profileId, table.versionCount, table.firstHeardOn, table.id)
       .where(isLive),
+    index('words_by_search_text').on(table.profileId, table.searchText),
     index('words_by_deleted_at').on(table.deletedAt).where(isDeleted),
     index('words_by_photo')
       .on(table.photoMediaId)

@@ -90,11 +90,21 @@ async function selectWordSummaries(
   };
 }
 
+/**
+ * Scans the compact search index instead of reading every row. The unary plus keeps the outer
+ * query on its sort index, so that a search with many matches sorts nothing.
+ */
+function matchesSearch(profileId: string, searchKey: string): SQL {
+  return sql`+words.rowid in (
+    select rowid from words where profile_id = ${profileId} and instr(search_text, ${searchKey}) > 0
+  )`;
+}
+
 export function selectWordPage(session: Session, query: WordQuery): Promise<WordPage> {
   const searchKey = normalizeWord(query.search ?? '');
   const conditions = [
     eq(words.profileId, query.profileId),
-    searchKey ? sql`instr(${words.searchText}, ${searchKey}) > 0` : undefined,
+    searchKey ? matchesSearch(query.profileId, searchKey) : undefined,
     query.hasAudio ? isNotNull(versions.audio) : undefined,
   ];
   return selectWordSummaries(session, conditions, query);

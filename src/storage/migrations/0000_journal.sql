@@ -168,5 +168,6 @@ CREATE TABLE `words` (
 CREATE INDEX `words_by_profile` ON `words` (`profile_id`,`normalized_key`,`id`);--> statement-breakpoint
 CREATE INDEX `words_by_first_heard_on` ON `words` (`profile_id`,`first_heard_on`,`created_at`,`id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `words_by_version_count` ON `words` (`profile_id`,`version_count`,`first_heard_on`,`id`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `words_by_search_text` ON `words` (`profile_id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `words_by_deleted_at` ON `words` (`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `words_by_photo` ON `words` (`photo_media_id`) WHERE photo_media_id is not null;
