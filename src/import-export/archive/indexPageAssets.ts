@@ -6,6 +6,7 @@ a { color: inherit; text-decoration: none; }
 [hidden] { display: none !important; }
 .column { max-width: 46rem; margin: 0 auto; padding: 0 1rem; }
 header { padding: 3.5rem 0 2.5rem; background: var(--surface); text-align: center; }
+header p { text-wrap: balance; }
 header .logo, header img { width: 7rem; height: 7rem; }
 header img { border: 5px solid #fff; border-radius: 50%; }
 h1 { margin: 1rem 0 0.5rem; font-size: clamp(2rem, 8vw, 3.25rem); }

@@ -41,7 +41,7 @@ function ImportResult({
       )}
       {keptDeletedCount > 0 && (
         <Notice
-          message={`${formatCount(keptDeletedCount, 'entry from this archive is', 'entries from this archive are')} in Recently deleted, where you can restore what you want back.`}
+          message={`${formatCount(keptDeletedCount, 'entry from this archive is', 'entries from this archive are')} in Recently deleted on this phone.`}
           action={{
             label: 'Open Recently deleted',
             onPress: () => router.push('/settings/recently-deleted'),
@@ -86,7 +86,7 @@ export function ArchiveImportStatus({ controls, children }: Props): ReactNode {
         <Screen>
           <TransferProgress
             icon="import"
-            title="Bringing the words in"
+            title="Importing words"
             progress={state.progress}
             onCancel={controls.stop}
           />

@@ -53,11 +53,6 @@ export function ExportedFiles({ result: { files, missingFileCount }, text }: Pro
 
   return (
     <Screen footer={shareButton}>
-      <EmptyState
-        icon={text.icon}
-        title={text.title}
-        message={hasParts ? text.partsMessage : text.message}
-      />
       {missingFileCount > 0 && (
         <Notice
           tone="warning"
@@ -65,6 +60,11 @@ export function ExportedFiles({ result: { files, missingFileCount }, text }: Pro
           message="Every word is included. If this journal is still syncing, let it finish and try again."
         />
       )}
+      <EmptyState
+        icon={text.icon}
+        title={text.title}
+        message={hasParts ? text.partsMessage : text.message}
+      />
       <ListGroup hasIcons>
         {files.map((file, index) => (
           <ListRow
