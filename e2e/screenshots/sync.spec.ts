@@ -31,7 +31,7 @@ test('without a backup', async ({ openPhone }) => {
   await captureWhenShown(pageWithoutServer, 'Sync isn’t available', 'sync-no-server');
 });
 
-test('the first backup and its connection states', async ({ openPhone }) => {
+test('the first backup and its connection states', async ({ openPhone, server }) => {
   const page = await openPhone();
   const { profileIds } = await loadSampleFamily(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -59,10 +59,13 @@ test('the first backup and its connection states', async ({ openPhone }) => {
   );
   await captureWhenShown(page, 'You’re offline', 'sync-offline');
 
-  await page.route('**/media/**', (route) => route.abort());
+  // The header postpones the retry, which would change the screen during the capture.
+  const headers = { 'Retry-After': '600', 'Access-Control-Expose-Headers': 'Retry-After' };
+  await page.route(`${server.url}/**`, (route) => route.fulfill({ status: 503, headers }));
   await page.context().setOffline(false);
   await captureWhenShown(page, 'Can’t reach the server', 'sync-unreachable');
 
+  await page.unrouteAll();
   const json = { error: { code: 'storage_full', message: 'The account is at its quota' } };
   await page.route('**/media/**', (route) => route.fulfill({ status: 413, json }));
   await syncNow(page);

@@ -145,7 +145,7 @@ export function describeSyncStatus(
         icon: 'cloudOff',
         tone: 'neutral',
         title: 'Sync is off',
-        message: 'Your cloud data has been deleted. Your words are only on this phone.',
+        message: 'Your cloud data has been deleted. Your words stay on this phone, with no backup.',
         steps: ['turnOn'],
       };
     case 'disconnected':
