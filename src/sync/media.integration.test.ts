@@ -2,9 +2,15 @@ import { getMediaPath } from '@/domain/media';
 import { isAwaitingDownload } from '@/storage/mediaDownloads';
 import { deleteProfile, updateProfile } from '@/storage/profiles';
 import { getRejectionCode } from '@/storage/sync/conflicts';
+import { mergeEditedWord } from '@/storage/wordEdits';
 import { getWordDetails } from '@/storage/wordQueries';
 
-import { addTestProfile, addTestRecording, addTestWord } from '../../test/support/journal';
+import {
+  addTestProfile,
+  addTestRecording,
+  addTestVersion,
+  addTestWord,
+} from '../../test/support/journal';
 import {
   addPhoto,
   addRecording,
@@ -113,6 +119,21 @@ test('a full account says so, and uploads once there is room', async () => {
 
   expect(await getSyncState(owner, wordId)).toBe('synced');
   expect(owner.status.phase).toBe('upToDate');
+});
+
+test('a full account does not hold up files that it already stores', async () => {
+  const { owner, profileId, wordId: targetId } = await openOwner();
+  const { wordId } = await addRecordedWord(owner, profileId);
+  for (let index = 0; index < 50; index += 1) {
+    await addTestVersion(owner.journal, wordId, { audio: await addRecording(owner.journal) });
+  }
+  await syncInOrder(owner, owner);
+
+  await mergeEditedWord(owner.journal, { wordId, versionId: '', fields: {} }, targetId);
+  await addRecordedWord(owner, profileId, QUOTA_BYTE_COUNT);
+  await owner.sync.syncNow();
+
+  expect(await getSyncState(owner, targetId)).toBe('synced');
 });
 
 test('a record whose file no phone holds does not stay pending', async () => {

@@ -71,8 +71,12 @@ export function storeTransferOutcomes(
           await update.set({ failureCount: sql`failure_count + 1` }).where(isTransfer);
           break;
         case 'rejected': {
-          // A full account would refuse every other upload too.
-          const isUpload = and(isInProfile, eq(mediaTransfers.direction, 'upload'));
+          // A full account would refuse every other file that it lacks too.
+          const isUpload = and(
+            isInProfile,
+            eq(mediaTransfers.direction, 'upload'),
+            sql`media_id not in (select media_id from server_media where profile_id = ${profileId})`,
+          );
           const condition = outcome.code === 'storage_full' ? isUpload : isTransfer;
           await update.set({ rejectionCode: outcome.code }).where(condition);
         }
