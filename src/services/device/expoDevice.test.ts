@@ -2,6 +2,8 @@ import { Appearance } from 'react-native';
 
 import { expoDevice } from './expoDevice';
 
+jest.mock('expo-constants', () => ({ deviceName: `${'a'.repeat(99)}🐥` }));
+
 test.each([
   ['light', 'light'],
   ['dark', 'dark'],
@@ -10,4 +12,8 @@ test.each([
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   expoDevice.setAppearance(appearance);
   expect(setColorScheme).toHaveBeenLastCalledWith(colorScheme);
+});
+
+test('a long device name is cut between characters', () => {
+  expect(expoDevice.getName()).toBe('a'.repeat(99));
 });

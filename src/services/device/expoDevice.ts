@@ -10,7 +10,12 @@ const MAX_DEVICE_NAME_LENGTH = 100;
 export const expoDevice: Device = {
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-  getName: () => Constants.deviceName?.trim().slice(0, MAX_DEVICE_NAME_LENGTH) || 'Phone',
+  // The cut can split an emoji, and the server refuses a lone surrogate.
+  getName: () =>
+    Constants.deviceName
+      ?.trim()
+      .slice(0, MAX_DEVICE_NAME_LENGTH)
+      .replace(/\p{Cs}/gu, '') || 'Phone',
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   openSettings: () => openSettings(),
   keepAwake(tag) {
