@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { formatCount, isolateText } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
+import { useDraftCounter } from '@/hooks/useDrafts';
 import { useDeleteProfile } from '@/hooks/useProfileMutations';
 import { useSyncStatusReader } from '@/hooks/useSync';
 import type { ProfileSyncStatus } from '@/sync/SyncStatus';
@@ -16,6 +17,7 @@ const SYNCED_STATES: ProfileSyncStatus['state'][] = ['active', 'lapsed', 'discon
 function describeDeletion(
   { role, isShared, wordCount }: ProfileSummary,
   syncStatus: ProfileSyncStatus | undefined,
+  draftCount: number,
 ): string {
   const content =
     wordCount === 0
@@ -29,7 +31,10 @@ function describeDeletion(
     const unsentChanges = syncStatus?.waitingCount
       ? ` Your changes to ${formatCount(syncStatus.waitingCount, 'word')} never reached them, and will be lost.`
       : '';
-    return `This removes ${content} from this phone. ${otherCopies}${unsentChanges}`;
+    const drafts = draftCount
+      ? ` ${formatCount(draftCount, 'recording to name is', 'recordings to name are')} only on this phone. Export the journal first to keep ${draftCount === 1 ? 'it' : 'them'}.`
+      : '';
+    return `This removes ${content} from this phone. ${otherCopies}${unsentChanges}${drafts}`;
   }
   if (!syncStatus || !SYNCED_STATES.includes(syncStatus.state))
     return `This deletes ${content}. It can’t be undone.`;
@@ -43,14 +48,17 @@ export function useProfileDeletion(): (
 ) => Promise<void> {
   const confirm = useConfirmSheet();
   const readSyncStatus = useSyncStatusReader();
+  const countDrafts = useDraftCounter();
   const { mutateAsync: deleteProfile } = useDeleteProfile();
   return async (profile, onDeleted) => {
     const name = isolateText(profile.name);
     const isOwner = profile.role === 'owner';
     const syncStatus = readSyncStatus().profiles.find(({ profileId }) => profileId === profile.id);
+    // Without the count the deletion is still offered, and reports its own failure.
+    const draftCount = isOwner ? 0 : await countDrafts(profile.id).catch(() => 0);
     const isConfirmed = await confirm({
       title: isOwner ? `Delete ${name}’s journal?` : `Remove your copy of ${name}’s journal?`,
-      message: describeDeletion(profile, syncStatus),
+      message: describeDeletion(profile, syncStatus, draftCount),
       confirmLabel: isOwner ? 'Delete journal' : 'Remove copy',
     });
     if (!isConfirmed) return;

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { deleteWord } from '@/storage/deletion';
+import { createDraft } from '@/storage/drafts';
 import { listMembers } from '@/storage/sync/members';
 import { parseInviteCode } from '@/sync/inviteCode';
 
-import { addTestWord } from '../../../test/support/journal';
+import { addTestRecording, addTestWord } from '../../../test/support/journal';
 import { pressButton } from '../../../test/support/screenTests';
 import { renderMember, renderOwner } from '../../../test/support/syncScreens';
 import { enterText, openHistoryTab } from '../../../test/support/wordScreens';
@@ -145,6 +146,19 @@ describe('a member', () => {
     await act(() => owner.sync.syncNow());
 
     expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen();
+  });
+
+  test('is told that removing a read-only copy loses its unnamed recordings', async () => {
+    const { owner, journal, profileId } = await renderMember();
+    await act(async () => {
+      await createDraft(journal, profileId, await addTestRecording(journal));
+      const [, member] = await listMembers(journal, profileId);
+      await owner.sync.removeMember(profileId, member!.id);
+    });
+
+    await pressButton('Remove from this phone');
+
+    expect(await screen.findByText(/1 recording to name is only on this phone/)).toBeOnTheScreen();
   });
 
   test('who was removed is warned about unsent words before removing the copy', async () => {
