@@ -74,6 +74,21 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**', 'src/{screens,components}/**'],
+    ignores: testFiles,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: '@/hooks/useApplication', importNames: ['useApplication'] }],
+          patterns: [
+            { group: ['@/storage/*'], allowTypeImports: true, message: 'Use a hook from @/hooks.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,storage,sync}/**'],
     ignores: testFiles,
     rules: { 'no-restricted-imports': ['error', { patterns: platformPackages }] },

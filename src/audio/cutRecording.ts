@@ -1,6 +1,6 @@
 import type { PlaybackRange } from '@/domain/recording';
 
-import { findBoxes, readFourCharacterCode, requireBox } from './mp4Boxes';
+import { BOX_HEADER_BYTE_COUNT, findTrack, readMediaHeader, requireBox } from './mp4Boxes';
 import { listSamples, type Mp4Sample } from './mp4Samples';
 
 // An AAC encoder delays the sound by up to this much, and players skip as much at the start.
@@ -12,7 +12,10 @@ type BoxField = number | string | Uint8Array;
 
 function buildBox(type: string, fields: BoxField[]): Uint8Array {
   const getByteCount = (field: BoxField): number => (typeof field === 'object' ? field.length : 4);
-  const byteCount = fields.reduce<number>((total, field) => total + getByteCount(field), 8);
+  const byteCount = fields.reduce<number>(
+    (total, field) => total + getByteCount(field),
+    BOX_HEADER_BYTE_COUNT,
+  );
   const bytes = new Uint8Array(byteCount);
   const view = new DataView(bytes.buffer);
   let offset = 0;
@@ -58,12 +61,9 @@ function buildMovieBox(
  */
 export function cutRecording(bytes: Uint8Array, { startMs, endMs }: PlaybackRange): Uint8Array {
   const file = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const track = findBoxes(file, 'moov/trak').find(
-    (candidate) => readFourCharacterCode(requireBox(candidate, 'mdia/hdlr'), 8) === 'soun',
-  );
+  const track = findTrack(file, 'soun');
   if (!track) throw new RangeError('The file has no sound track');
-  const header = requireBox(track, 'mdia/mdhd');
-  const timescale = header.getUint32(header.getUint8(0) === 1 ? 20 : 12);
+  const { timescale } = readMediaHeader(track);
   const { buffer, byteOffset, byteLength } = requireBox(track, 'mdia/minf/stbl/stsd');
   const description = new Uint8Array(buffer, byteOffset, byteLength);
 
@@ -79,7 +79,11 @@ export function cutRecording(bytes: Uint8Array, { startMs, endMs }: PlaybackRang
     'mdat',
     samples.map((sample) => sample.bytes),
   );
-  const movie = buildMovieBox(samples, { timescale, description }, fileType.length + 8);
+  const movie = buildMovieBox(
+    samples,
+    { timescale, description },
+    fileType.length + BOX_HEADER_BYTE_COUNT,
+  );
   // A file is a box's content without the header.
-  return buildBox('file', [fileType, mediaData, movie]).slice(8);
+  return buildBox('file', [fileType, mediaData, movie]).slice(BOX_HEADER_BYTE_COUNT);
 }

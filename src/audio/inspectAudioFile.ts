@@ -1,6 +1,6 @@
 import { MAX_RECORDING_DURATION_MS } from '@/domain/limits';
 
-import { findBoxes, listBoxes, readFourCharacterCode, readUint64, requireBox } from './mp4Boxes';
+import { findBoxes, findTrack, listBoxes, readMediaHeader, requireBox } from './mp4Boxes';
 
 export type OtherFileFormat = 'mp3' | 'wav' | 'otherAudio' | 'video' | 'damaged' | 'notAudio';
 
@@ -72,20 +72,13 @@ function readFragmentsDuration(file: DataView): number {
 }
 
 function readTrackDurationMs(file: DataView, track: DataView): number {
-  const header = requireBox(track, 'mdia/mdhd');
-  const isVersion1 = header.getUint8(0) === 1;
-  const timescale = header.getUint32(isVersion1 ? 20 : 12);
-  const headerDuration = isVersion1 ? readUint64(header, 24) : header.getUint32(16);
-  return Math.round((Math.max(headerDuration, readFragmentsDuration(file)) / timescale) * 1000);
+  const { timescale, duration } = readMediaHeader(track);
+  return Math.round((Math.max(duration, readFragmentsDuration(file)) / timescale) * 1000);
 }
 
 function inspectMp4(file: DataView): AudioFileInfo {
-  const tracks = findBoxes(file, 'moov/trak');
-  const handlerTypes = tracks.map((track) =>
-    readFourCharacterCode(requireBox(track, 'mdia/hdlr'), 8),
-  );
-  if (handlerTypes.includes('vide')) return { format: 'video' };
-  const track = tracks[handlerTypes.indexOf('soun')];
+  if (findTrack(file, 'vide')) return { format: 'video' };
+  const track = findTrack(file, 'soun');
   const hasSamples = findBoxes(file, 'mdat').some((content) => content.byteLength > 0);
   if (!track || !hasSamples) return { format: 'damaged' };
   const durationMs = readTrackDurationMs(file, track);

@@ -1,4 +1,4 @@
-import { findBoxes, listBoxes, readUint64, requireBox } from './mp4Boxes';
+import { BOX_HEADER_BYTE_COUNT, findBoxes, listBoxes, readUint64, requireBox } from './mp4Boxes';
 
 /** One encoded frame. `duration` is in the track's timescale. */
 export interface Mp4Sample {
@@ -8,7 +8,6 @@ export interface Mp4Sample {
 
 // Far more than a minute of audio has. It keeps a damaged table from exhausting memory.
 const MAX_SAMPLE_COUNT = 100_000;
-const BOX_HEADER_BYTE_COUNT = 8;
 
 type AddSample = (offset: number, byteCount: number, duration: number) => void;
 

@@ -67,12 +67,12 @@ test('a take without metering has no levels', async () => {
 test('recording stops playback and keeps the screen on until it ends', async () => {
   const { services, playback, controller, recordFor } = await setUp();
   await recordFor(1000);
-  const allowSleep = services.device.keepAwake.mock.results[0].value;
+  const releaseWakeLock = services.device.keepAwake.mock.results[0].value;
   expect(playback.stop).toHaveBeenCalled();
-  expect(allowSleep).not.toHaveBeenCalled();
+  expect(releaseWakeLock).not.toHaveBeenCalled();
 
   await controller.stop('stopped');
-  expect(allowSleep).toHaveBeenCalled();
+  expect(releaseWakeLock).toHaveBeenCalled();
 });
 
 test('the take ends by itself at 60 s', async () => {

@@ -96,7 +96,8 @@ export function createRecordingController(
   let operation = Promise.resolve();
   let unsavedTake: UnsavedTake | null = null;
 
-  const fail = (failure: RecordingFailure): void => store.setState({ phase: 'idle', failure });
+  const setFailure = (failure: RecordingFailure): void =>
+    store.setState({ phase: 'idle', failure });
 
   /** The first reason wins. */
   function requestEnd(endReason: RecordingEndReason): void {
@@ -131,7 +132,7 @@ export function createRecordingController(
   }
 
   async function meterUntilEnd(session: RecorderSession): Promise<void> {
-    const allowSleep = device.keepAwake('recording');
+    const releaseWakeLock = device.keepAwake('recording');
     const pollTimer = setInterval(() => pollRecorder(session), LEVEL_INTERVAL_MS);
     const endUnlessActive = (): void => {
       if (appLifecycle.getState() !== 'active') requestEnd('interrupted');
@@ -148,7 +149,7 @@ export function createRecordingController(
     });
     clearInterval(pollTimer);
     unsubscribe();
-    allowSleep();
+    releaseWakeLock();
     pollRecorder(session);
   }
 
@@ -165,7 +166,7 @@ export function createRecordingController(
     } catch (error) {
       // Without a retry, the next launch finds the file and makes it a draft.
       console.warn(`Storing the take at ${take.uri} failed`, error);
-      return fail('saveFailed');
+      return setFailure('saveFailed');
     }
     // An interrupted retake may have missed the word, so the earlier take stays a draft.
     const previousMediaId = previousDraft?.id ?? replacedMediaId;
@@ -188,9 +189,9 @@ export function createRecordingController(
       if (isTooShort) await discardTake(await storeMediaFile(journal, uri, 'audio'));
     } catch (error) {
       console.warn('RecorderSession.stop failed', error);
-      return fail(isTooShort ? 'tooShort' : 'recorderFailed');
+      return setFailure(isTooShort ? 'tooShort' : 'recorderFailed');
     }
-    if (isTooShort) return fail('tooShort');
+    if (isTooShort) return setFailure('tooShort');
     haptics.play('medium');
     await saveTake({
       uri,
@@ -215,12 +216,12 @@ export function createRecordingController(
     haptics.play('medium');
     let session: RecorderSession;
     try {
-      if (!(await obtainPermission())) return fail('permissionDenied');
-      if (store.getState().endReason !== null) return fail('tooShort');
+      if (!(await obtainPermission())) return setFailure('permissionDenied');
+      if (store.getState().endReason !== null) return setFailure('tooShort');
       session = await recorder.start(MAX_RECORDING_DURATION_MS);
     } catch (error) {
       console.warn('Recorder.start failed', error);
-      return fail('startFailed');
+      return setFailure('startFailed');
     }
     await meterUntilEnd(session);
     await finishTake(session);

@@ -3,7 +3,7 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 
 import { toCalendarDate } from '@/domain/calendarDate';
-import { createDateFormatter } from '@/domain/formatting';
+import { createDateFormatter } from '@/domain/dateFormatter';
 import { useServices } from '@/hooks/useApplication';
 import { CalendarContext } from '@/hooks/useToday';
 import type { Services } from '@/services/Services';

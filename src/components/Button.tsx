@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing, useTheme, type ColorToken } from '@/theme';
+import { DISABLED_OPACITY, radii, sizes, spacing, useTheme, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -77,7 +77,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',

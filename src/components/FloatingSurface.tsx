@@ -2,7 +2,7 @@ import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'ex
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, FLOATING_SHADOW, radii, useTheme } from '@/theme';
+import { createStyles, radii, shadows, useTheme } from '@/theme';
 
 /** A capsule above the content: Liquid Glass where the system has it, otherwise a raised card. */
 export function FloatingSurface({ style, ...viewProps }: ViewProps): ReactNode {
@@ -16,5 +16,5 @@ export function FloatingSurface({ style, ...viewProps }: ViewProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   capsule: { borderRadius: radii.round },
-  raised: { backgroundColor: colors.floatingBackground, boxShadow: FLOATING_SHADOW },
+  raised: { backgroundColor: colors.floatingBackground, boxShadow: shadows.floating },
 }));

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
-import { spacing, useTheme } from '@/theme';
+import { joinLabelParts } from '@/domain/formatting';
+import { DISABLED_OPACITY, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -53,7 +54,7 @@ function RowContent(props: ContentProps): ReactNode {
 }
 
 function getRowLabel({ label, value, description }: ContentProps): string {
-  return [label, value, description].filter(Boolean).join(', ');
+  return joinLabelParts(label, value, description);
 }
 
 interface ListRowProps extends ContentProps {
@@ -180,7 +181,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.small,
   },
   switchRow: { paddingVertical: spacing.small },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   texts: { flex: 1 },
   // With large text the value wraps below the label.
   labelLine: {

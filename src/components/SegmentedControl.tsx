@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, shadows, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -51,6 +51,6 @@ const useStyles = createStyles((colors) => ({
   },
   selected: {
     backgroundColor: colors.selectedBackground,
-    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)',
+    boxShadow: shadows.selected,
   },
 }));

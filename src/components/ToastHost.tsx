@@ -5,7 +5,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createStyles, radii, sizes, spacing, ThemeContext, themes } from '@/theme';
+import { createStyles, radii, shadows, sizes, spacing, ThemeContext, themes } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.large,
     borderRadius: radii.card,
     backgroundColor: colors.floatingBackground,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
+    boxShadow: shadows.toast,
   },
   message: { flexShrink: 1, paddingVertical: spacing.medium },
 }));

@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 
 import { describeError } from './describeError';
 
-const BRIEF_VISIBILITY_MS = 3000;
+const DEFAULT_VISIBILITY_MS = 3000;
 const EXTENDED_VISIBILITY_MS = 7000;
 
 export interface ToastOptions {
@@ -15,11 +15,16 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
     type: tone,
     text1: message,
     props: { action },
-    visibilityTime: action || tone === 'error' ? EXTENDED_VISIBILITY_MS : BRIEF_VISIBILITY_MS,
+    visibilityTime: action || tone === 'error' ? EXTENDED_VISIBILITY_MS : DEFAULT_VISIBILITY_MS,
   });
+}
+
+/** `fallback` describes an error with no known cause. */
+export function showFailureToast(error: unknown, fallback?: string): void {
+  showToast(describeError(error, fallback), { tone: 'error' });
 }
 
 /** Takes only `error`, so that it can be passed as a mutation's `onError`. */
 export function showErrorToast(error: unknown): void {
-  showToast(describeError(error), { tone: 'error' });
+  showFailureToast(error);
 }

@@ -7,9 +7,8 @@ import { useDeleteProfile } from '@/hooks/useProfileMutations';
 import { useSyncStatusReader } from '@/hooks/useSync';
 import type { ProfileSyncStatus } from '@/sync/SyncStatus';
 
-import { describeError } from './describeError';
 import { useConfirmSheet } from './sheets/useConfirmSheet';
-import { showToast } from './toast';
+import { showFailureToast, showToast } from './toast';
 
 /** The states in which a deletion reaches the server, now or once sync resumes. */
 const SYNCED_STATES: ProfileSyncStatus['state'][] = ['active', 'lapsed', 'disconnected'];
@@ -66,7 +65,7 @@ export function useProfileDeletion(): (
       await deleteProfile(profile.id);
     } catch (error) {
       const fallback = 'The journal couldn’t be deleted. Please try again.';
-      return showToast(describeError(error, fallback), { tone: 'error' });
+      return showFailureToast(error, fallback);
     }
     onDeleted?.();
     router.dismissTo('/');

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
+import { createDateFormatter } from './dateFormatter';
 import {
-  createDateFormatter,
   formatByteCount,
   formatClipDuration,
   formatLongAge,

@@ -4,7 +4,7 @@ import type { CalendarDate } from './types';
 export const MEMORY_WINDOW_DAYS = 3;
 
 /** Projects `heardOn` forward. 29 February becomes 28 February in a common year. */
-export function getAnniversary(heardOn: CalendarDate, yearCount: number): CalendarDate {
+function getAnniversary(heardOn: CalendarDate, yearCount: number): CalendarDate {
   return toCalendarDate(parseCalendarDate(heardOn).add(yearCount, 'year'));
 }
 

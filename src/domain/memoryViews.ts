@@ -16,7 +16,7 @@ export interface Memory {
   currentVersion: SpokenVersion;
 }
 
-/** A date that is an exact anniversary, with the memory that leads it. */
+/** A date that is an exact anniversary, with its first memory. */
 export interface Anniversary {
   date: CalendarDate;
   memory: Memory;

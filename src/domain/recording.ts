@@ -49,3 +49,14 @@ export function getPlaybackLevels(recording: Recording): number[] | null {
   const levelsPerMs = levels.length / recording.durationMs;
   return levels.slice(Math.floor(startMs * levelsPerMs), Math.ceil(endMs * levelsPerMs));
 }
+
+/** Returns the playback range as `<startMs>-<endMs>`, the value of a `trim` history event. */
+export function serializeTrim(recording: Recording | null): string | null {
+  if (recording === null) return null;
+  const { startMs, endMs } = getPlaybackRange(recording);
+  return `${startMs}-${endMs}`;
+}
+
+export function isSameRecording(first: Recording | null, second: Recording | null): boolean {
+  return first?.mediaId === second?.mediaId && serializeTrim(first) === serializeTrim(second);
+}

@@ -6,10 +6,9 @@ import { useEffect, useState, type RefObject } from 'react';
 import type { Journal } from '@/storage/Journal';
 import { getProfile } from '@/storage/profileQueries';
 
+import { getRouteName, type Navigation } from './getRouteName';
 import { JOURNAL_QUERY_KEY } from './journalQueries';
 import { useApplication } from './useApplication';
-
-type Navigation = ReturnType<typeof useNavigationContainerRef>;
 
 async function openLastProfile(
   journal: Journal,
@@ -21,8 +20,7 @@ async function openLastProfile(
   // The router may still have the reminder's route in its queue.
   if (hasTappedReminderRef.current) return;
   // On any other route, a link has opened the app.
-  const route = navigation.getCurrentRoute() as { name: string } | undefined;
-  if (route?.name !== 'index') return;
+  if (getRouteName(navigation) !== 'index') return;
   await new Promise<void>((resolve) => {
     const unsubscribe = navigation.addListener('state', () => {
       unsubscribe();

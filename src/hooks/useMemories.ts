@@ -27,9 +27,9 @@ export function useMemories(): UseInfiniteQueryResult<Memory[]> {
   });
 }
 
-export function useLeadingMemory(profileId: string): Memory | undefined {
+export function useFirstMemory(profileId: string): Memory | undefined {
   const today = useToday();
-  return useJournalQuery(['leadingMemory', profileId, today], (journal) =>
+  return useJournalQuery(['firstMemory', profileId, today], (journal) =>
     listMemories(journal, { today, profileId, limit: 1 }),
   ).data?.[0];
 }

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { hasFeature, type PaidFeature } from '@/billing/entitlementRules';
 import { JournalError, type JournalErrorCode } from '@/domain/JournalError';
 
+import { getRouteName } from './getRouteName';
 import { useApplication } from './useApplication';
 
 const FEATURE_BY_ERROR_CODE: Partial<Record<JournalErrorCode, PaidFeature>> = {
@@ -25,14 +26,13 @@ export interface Paywall {
 export function usePaywall(): Paywall {
   const { entitlements } = useApplication();
   const navigation = useNavigationContainerRef();
-  const isWaiting = useRef(false);
+  const isPaywallOpenRef = useRef(false);
 
   function showPaywall(feature: PaidFeature): Promise<void> {
     return new Promise((resolve) => {
       let hasOpened = false;
       const unsubscribe = navigation.addListener('state', () => {
-        const route = navigation.getCurrentRoute() as { name: string } | undefined;
-        if (route?.name === 'paywall') {
+        if (getRouteName(navigation) === 'paywall') {
           hasOpened = true;
         } else if (hasOpened) {
           unsubscribe();
@@ -48,10 +48,10 @@ export function usePaywall(): Paywall {
   async function requireFeature(feature: PaidFeature): Promise<boolean> {
     if (hasFeature(entitlements.getState(), feature)) return true;
     // A double tap must not open two Paywalls or continue twice.
-    if (isWaiting.current) return false;
-    isWaiting.current = true;
+    if (isPaywallOpenRef.current) return false;
+    isPaywallOpenRef.current = true;
     await showPaywall(feature);
-    isWaiting.current = false;
+    isPaywallOpenRef.current = false;
     return hasFeature(entitlements.getState(), feature);
   }
 

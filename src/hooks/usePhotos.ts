@@ -1,13 +1,10 @@
 import {
   useIsMutating,
   useMutation,
-  useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
-import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { FileStore } from '@/services/files/FileStore';
 import { getMediaUri, storeMediaFile } from '@/storage/mediaFiles';
 
@@ -75,34 +72,5 @@ export function useLibrarySources(owner: string): LibrarySources {
       (await keyValueStore.getItem(PICKER_OWNER_KEY)) === owner
         ? photoLibrary.takePendingPhoto()
         : null,
-  };
-}
-
-interface CameraAccess {
-  isDenied: boolean;
-  /** Resolves to whether the camera may be used. */
-  requestAccess(): Promise<boolean>;
-}
-
-export function useCameraAccess(): CameraAccess {
-  const { camera, appLifecycle } = useServices();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['cameraPermission'],
-    queryFn: () => camera.getPermission(),
-  });
-  // After a first refusal Android still reports that it can ask.
-  const [wasRefused, setWasRefused] = useState(false);
-  useEffect(
-    () => subscribeToForeground(appLifecycle, () => void refetch()),
-    [appLifecycle, refetch],
-  );
-  return {
-    isDenied: permission === 'denied' || (wasRefused && permission !== 'granted'),
-    async requestAccess() {
-      const isGranted = await camera.requestPermission();
-      await refetch();
-      setWasRefused(!isGranted);
-      return isGranted;
-    },
   };
 }

@@ -1,16 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import type { ProfileInput } from '@/domain/inputSchemas';
 import { createProfile, deleteProfile, updateProfile } from '@/storage/profiles';
 
 import { useJournalMutation } from './journalQueries';
-import { useServices } from './useApplication';
+import { useNewId } from './useNewId';
 
-/** Every call from one component stores the same profile, so a double tap adds one. */
 export function useCreateProfile(): UseMutationResult<void, Error, ProfileInput> {
-  const { cryptography } = useServices();
-  const [profileId] = useState(() => cryptography.createId());
+  const profileId = useNewId();
   return useJournalMutation((journal, input) => createProfile(journal, profileId, input));
 }
 

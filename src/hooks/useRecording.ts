@@ -1,5 +1,4 @@
-import { useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { attachAudioFile, type AttachmentResult } from '@/audio/attachAudioFile';
 import {
@@ -7,32 +6,23 @@ import {
   type RecordingController,
   type RecordingTarget,
 } from '@/audio/recordingController';
-import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { MicrophonePermission } from '@/services/audio/Recorder';
 
 import { useJournalMutation } from './journalQueries';
 import { useApplication, useServices } from './useApplication';
+import { usePermissionQuery } from './usePermissionQuery';
 
 export function useRecordingControllerFactory(): (target: RecordingTarget) => RecordingController {
   const application = useApplication();
   return (target) => createRecordingController(application, target);
 }
 
-/** Reads the permission without a prompt, and again on returning from the system settings. */
 export function useMicrophonePermission(): {
   permission: MicrophonePermission | undefined;
   refreshPermission: () => void;
 } {
-  const { recorder, appLifecycle } = useServices();
-  const { data, refetch } = useQuery({
-    queryKey: ['microphonePermission'],
-    queryFn: () => recorder.getPermission(),
-    staleTime: 0,
-  });
-  useEffect(
-    () => subscribeToForeground(appLifecycle, () => void refetch()),
-    [appLifecycle, refetch],
-  );
+  const { recorder } = useServices();
+  const { data, refetch } = usePermissionQuery('microphone', () => recorder.getPermission());
   return { permission: data, refreshPermission: () => void refetch() };
 }
 

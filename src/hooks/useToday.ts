@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { DateFormatter } from '@/domain/formatting';
+import type { DateFormatter } from '@/domain/dateFormatter';
 import type { CalendarDate } from '@/domain/types';
 
 export interface Calendar {

@@ -17,10 +17,10 @@ export function useTransferProgress(): TransferProgress {
   return {
     progress,
     trackTransfer(transfer) {
-      const releaseScreen = services.device.keepAwake(services.cryptography.createId());
+      const releaseWakeLock = services.device.keepAwake(services.cryptography.createId());
       setProgress(0);
       return transfer((fraction) => setProgress(Math.floor(fraction * 100) / 100)).finally(
-        releaseScreen,
+        releaseWakeLock,
       );
     },
   };

@@ -99,16 +99,16 @@ export function createReminderScheduler(
       // The next change or foreground repeats a failed attempt.
       reschedule().catch(() => undefined);
     };
-    const rescheduleSoon = (): void => {
+    const debounceReschedule = (): void => {
       clearTimeout(timer);
       if (preferences.getState().reminderEnabled) {
         timer = setTimeout(rescheduleNow, RESCHEDULE_DELAY_MS);
       }
     };
     const unsubscribers = [
-      journal.database.subscribe(rescheduleSoon),
+      journal.database.subscribe(debounceReschedule),
       preferences.subscribe(({ reminderTime }, previous) => {
-        if (reminderTime !== previous.reminderTime) rescheduleSoon();
+        if (reminderTime !== previous.reminderTime) debounceReschedule();
       }),
       subscribeToForeground(appLifecycle, rescheduleNow),
       // Timers stop in the background, so a waiting change is applied on the way there.

@@ -125,7 +125,7 @@ export function listMemories(journal: Journal, query: MemoryQuery): Promise<Memo
 }
 
 /** Matches the version of each date with the lowest `versionRank`, without reading the others. */
-function isLeadingVersion(dates: CalendarDate[]): SQL {
+function isFirstVersionOfDate(dates: CalendarDate[]): SQL {
   const selectFirstRowId = (condition: SQL): SQL => sql`(
     select v.rowid from versions v indexed by versions_by_heard_on join words w on w.id = v.word_id
     where v.profile_id in (select id from profiles) and v.heard_on = dates.value
@@ -146,7 +146,7 @@ async function selectAnniversaries(
 ): Promise<Anniversary[]> {
   const earliestYear = await selectEarliestYear(session);
   const candidates = dates.flatMap((date) => listCandidateDates(date, earliestYear));
-  const condition = isLeadingVersion(candidates);
+  const condition = isFirstVersionOfDate(candidates);
   const rows = await selectMemoryRows(session, condition, candidates, candidates.length);
   const rowByHeardOn = new Map(rows.map((row) => [row.heardOn, row]));
 

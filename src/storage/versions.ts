@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { createVersionSchema, type VersionInput } from '@/domain/inputSchemas';
 import { JournalError } from '@/domain/JournalError';
 import { pickChangedFields } from '@/domain/pickChangedFields';
-import { getPlaybackRange } from '@/domain/recording';
-import type { Recording, Version, Word } from '@/domain/types';
+import { isSameRecording, serializeTrim } from '@/domain/recording';
+import type { Version, Word } from '@/domain/types';
 import type { ProfileSummary } from '@/domain/views';
 
 import type { Session } from './database/Database';
@@ -54,13 +54,6 @@ export function addVersion(
   });
 }
 
-/** Returns the playback range as `<startMs>-<endMs>`, the value of a `trim` history event. */
-function serializeTrim(recording: Recording | null): string | null {
-  if (recording === null) return null;
-  const { startMs, endMs } = getPlaybackRange(recording);
-  return `${startMs}-${endMs}`;
-}
-
 function describeVersionEdit(version: Version, editedVersion: Version): HistoryEventContent[] {
   const common = { versionId: version.id, at: editedVersion.updatedAt };
   const oldMediaId = version.audio?.mediaId ?? null;
@@ -87,10 +80,6 @@ function describeVersionEdit(version: Version, editedVersion: Version): HistoryE
     });
   }
   return contents;
-}
-
-export function isSameRecording(first: Recording | null, second: Recording | null): boolean {
-  return first?.mediaId === second?.mediaId && serializeTrim(first) === serializeTrim(second);
 }
 
 export async function editVersion(

@@ -1,3 +1,4 @@
+import { pickEditedFields } from '@/domain/pickChangedFields';
 import {
   addTestMediaFile,
   addTestProfile,
@@ -10,7 +11,7 @@ import {
 import { deleteVersion } from './deletion';
 import { listHistory } from './history';
 import { updateVersion } from './versions';
-import { mergeEditedWord, pickEditedFields, saveWordEdit } from './wordEdits';
+import { mergeEditedWord, saveWordEdit } from './wordEdits';
 import { getWordDetails } from './wordQueries';
 
 async function createJournalWithWord() {

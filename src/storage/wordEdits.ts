@@ -1,15 +1,14 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { WordWithVersionInput } from '@/domain/inputSchemas';
-import { pickChangedFields } from '@/domain/pickChangedFields';
-import type { HistoryEvent, Recording, Word } from '@/domain/types';
+import type { HistoryEvent, Word } from '@/domain/types';
 
 import type { Session } from './database/Database';
 import { applyWordDeletion } from './deletion';
 import { buildHistoryEvent } from './history';
 import type { Journal } from './Journal';
 import { historyEvents } from './schema';
-import { editVersion, isSameRecording } from './versions';
+import { editVersion } from './versions';
 import { applyWordChanges, buildVersionRecords, requireWritableWord } from './wordChanges';
 import { selectLiveVersions } from './wordQueries';
 import { absorbWordDetails, editWord } from './words';
@@ -19,15 +18,6 @@ export interface WordEdit {
   wordId: string;
   versionId: string;
   fields: Partial<WordWithVersionInput>;
-}
-
-/** Like `pickChangedFields`, but compares recordings by file and trim range. */
-export function pickEditedFields<Values extends { audio: Recording | null }>(
-  initialValues: Values,
-  values: Values,
-): Partial<Values> {
-  const audio = isSameRecording(initialValues.audio, values.audio) ? undefined : values.audio;
-  return pickChangedFields(initialValues, { ...values, audio });
 }
 
 async function applyWordEdit(journal: Journal, session: Session, edit: WordEdit): Promise<void> {

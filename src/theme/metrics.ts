@@ -14,7 +14,13 @@ export const sizes = {
 
 export const TRANSITION_DURATION_MS = 200;
 
-export const FLOATING_SHADOW = '0 2px 12px rgba(0, 0, 0, 0.12)';
+export const DISABLED_OPACITY = 0.45;
+
+export const shadows = {
+  selected: '0 1px 3px rgba(0, 0, 0, 0.12)',
+  floating: '0 2px 12px rgba(0, 0, 0, 0.12)',
+  toast: '0 4px 16px rgba(0, 0, 0, 0.24)',
+};
 
 /** Fills a phone's width, and centres the content on a tablet. */
 export const contentColumn = {

@@ -25,13 +25,13 @@ export function PlayButton(props: Props): ReactNode {
   const playback = usePlayback();
   const palette = useProfilePalette(color);
   const isPlaying = useIsItemPlaying(item.id);
-  const isIncoming = useIsAwaitingDownload(item.audio.mediaId);
-  const idleIcon = isIncoming ? 'cloudDownload' : 'play';
+  const isAwaitingDownload = useIsAwaitingDownload(item.audio.mediaId);
+  const idleIcon = isAwaitingDownload ? 'cloudDownload' : 'play';
   const isFilled = isPlaying || variant === 'filled';
   const backgroundColor = isFilled ? palette.accent : palette.tint;
   return (
     <Touchable
-      aria-label={`${isPlaying ? 'Pause' : 'Play'} ${label}${isIncoming ? ', on its way' : ''}`}
+      aria-label={`${isPlaying ? 'Pause' : 'Play'} ${label}${isAwaitingDownload ? ', on its way' : ''}`}
       onPress={() => playback.toggle(item)}
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >

@@ -53,7 +53,7 @@ export function RecorderPanel(props: Props): ReactNode {
   const { permission } = useMicrophonePermission();
   const { phase, failure, endReason, draft } = useStore(
     controller.store,
-    useShallow(({ durationMs, levels, ...slowState }) => slowState),
+    useShallow(({ durationMs, levels, ...stateWithoutMeter }) => stateWithoutMeter),
   );
 
   useEffect(() => {

@@ -37,7 +37,7 @@ export function Scrubber({ item, color, label, height, style }: Props): ReactNod
   const [dragFraction, setDragFraction] = useState<number | null>(null);
   const durationMs = getPlaybackDurationMs(item.audio);
   const fraction = Math.min(1, dragFraction ?? positionMs / durationMs);
-  const isAtRest = !isPlaying && positionMs === 0 && dragFraction === null;
+  const isIdle = !isPlaying && positionMs === 0 && dragFraction === null;
 
   const seekTo = (targetFraction: number): void =>
     playback.seek(item, Math.round(Math.min(1, Math.max(0, targetFraction)) * durationMs));
@@ -73,7 +73,7 @@ export function Scrubber({ item, color, label, height, style }: Props): ReactNod
         <WaveformBars
           levels={getPlaybackLevels(item.audio)}
           tintColor={palette.accent}
-          tintEnd={isAtRest && item.audio.levels !== null ? 1 : fraction}
+          tintEnd={isIdle && item.audio.levels !== null ? 1 : fraction}
           height={height}
         />
       </View>

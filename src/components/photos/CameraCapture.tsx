@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/hooks/useApplication';
 import { useStorePhoto } from '@/hooks/usePhotos';
 import type { CameraFacing, ViewfinderHandle } from '@/services/camera/Camera';
-import { contentColumn, createStyles, radii, sizes, spacing } from '@/theme';
+import { contentColumn, createStyles, DISABLED_OPACITY, radii, sizes, spacing } from '@/theme';
 
 import { Button } from '../Button';
 import { describeError } from '../describeError';
@@ -112,14 +112,14 @@ function LiveView({ facing, onFlip, onCapture }: LiveViewProps): ReactNode {
   );
 }
 
-interface ReviewProps {
+interface PhotoReviewProps {
   uri: string;
   onRetake: () => void;
   onStored: (mediaId: string) => void;
 }
 
 /** Stays open when storing fails, so that the photo can still be used. */
-function Review({ uri, onRetake, onStored }: ReviewProps): ReactNode {
+function PhotoReview({ uri, onRetake, onStored }: PhotoReviewProps): ReactNode {
   const styles = useStyles();
   const store = useStorePhoto(onStored);
   return (
@@ -154,11 +154,13 @@ function Review({ uri, onRetake, onStored }: ReviewProps): ReactNode {
 }
 
 /** The content of the camera's `PhotoModal`. It requires the camera permission. */
-export function CameraCapture({ onStored }: Pick<ReviewProps, 'onStored'>): ReactNode {
+export function CameraCapture({ onStored }: Pick<PhotoReviewProps, 'onStored'>): ReactNode {
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
   if (capturedUri) {
-    return <Review uri={capturedUri} onRetake={() => setCapturedUri(null)} onStored={onStored} />;
+    return (
+      <PhotoReview uri={capturedUri} onRetake={() => setCapturedUri(null)} onStored={onStored} />
+    );
   }
   return (
     <LiveView
@@ -200,6 +202,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.textPrimary,
   },
   shutterDisc: { flex: 1, borderRadius: radii.round, backgroundColor: colors.textPrimary },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   choice: { flex: 1 },
 }));

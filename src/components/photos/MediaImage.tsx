@@ -29,8 +29,8 @@ export function MediaImage(props: Props): ReactNode {
   const { data: uri, isError } = usePhotoUri(mediaId);
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
   const isMissing = isError || uri === null || uri === unreadableUri;
-  const isIncoming = useIsAwaitingDownload(mediaId);
-  const missingMessage = isIncoming ? INCOMING_PHOTO_MESSAGE : MISSING_PHOTO_MESSAGE;
+  const isAwaitingDownload = useIsAwaitingDownload(mediaId);
+  const missingMessage = isAwaitingDownload ? INCOMING_PHOTO_MESSAGE : MISSING_PHOTO_MESSAGE;
   const accessibilityProps = label
     ? ({
         accessible: true,
@@ -43,7 +43,7 @@ export function MediaImage(props: Props): ReactNode {
     <View {...accessibilityProps} style={[styles.frame, style]}>
       {isMissing && (
         <Icon
-          name={isIncoming ? 'cloudDownload' : 'photoMissing'}
+          name={isAwaitingDownload ? 'cloudDownload' : 'photoMissing'}
           size={isLarge ? 36 : 24}
           color="textMuted"
         />

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useApplication';
-import { useCameraAccess, useLibrarySources, useStorePhoto } from '@/hooks/usePhotos';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+import { useLibrarySources, useStorePhoto } from '@/hooks/usePhotos';
 import { radii, spacing } from '@/theme';
 
 import { Button } from '../Button';

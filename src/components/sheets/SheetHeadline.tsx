@@ -20,10 +20,10 @@ interface Props {
 /** Opens a `FormSheet` whose own title is hidden. */
 export function SheetHeadline({ icon, title, message }: Props): ReactNode {
   const styles = useStyles();
-  const hasRoomForImage = useWindowDimensions().height >= MIN_HEIGHT_FOR_IMAGE;
+  const isImageVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_IMAGE;
   return (
     <View style={styles.headline}>
-      {hasRoomForImage &&
+      {isImageVisible &&
         (icon ? (
           <View style={styles.iconCircle}>
             <Icon name={icon} size={32} />

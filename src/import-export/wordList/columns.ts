@@ -47,7 +47,7 @@ function sampleColumns(rows: WordListRow[], names: string[]): ColumnSample[] {
 }
 
 /** Returns null for a text column whose name says nothing. */
-function findEvidentRole({ name, values }: ColumnSample): ColumnRole | null {
+function inferRole({ name, values }: ColumnSample): ColumnRole | null {
   const namedRole = findRoleByName(name);
   if (isMajority(values, isDateLike)) {
     if (/birth|born|\bdob\b/i.test(name) || namedRole === 'ignored') return 'ignored';
@@ -77,7 +77,7 @@ function assignRole(sample: ColumnSample | undefined, role: ColumnRole): void {
 }
 
 /** Leaves at most one column in each date role. */
-function settleDateRoles(samples: ColumnSample[]): void {
+function deduplicateDateRoles(samples: ColumnSample[]): void {
   const dateColumns = (['heardOn', 'fallbackDate'] as const).flatMap((role) =>
     samples.filter((sample) => sample.role === role),
   );
@@ -87,7 +87,7 @@ function settleDateRoles(samples: ColumnSample[]): void {
 }
 
 /** Leaves at most one column for the child's form and one for the real word. */
-function settleWordRoles(samples: ColumnSample[], rowCount: number): void {
+function deduplicateWordRoles(samples: ColumnSample[], rowCount: number): void {
   const isWordLike = ({ values, valueCount }: ColumnSample): boolean =>
     valueCount * 2 > rowCount &&
     isMajority(values, (value) => value.split(' ').length <= MAX_SHORT_VALUE_WORD_COUNT);
@@ -117,28 +117,28 @@ function settleWordRoles(samples: ColumnSample[], rowCount: number): void {
   assignRole(second ?? first, 'correctWord');
 }
 
-/** Guesses each column's role from its name in `names` and from its values. */
-export function guessColumns(rows: WordListRow[], names: string[]): WordListColumn[] {
+/** Infers each column's role from its name in `names` and from its values. */
+export function inferColumns(rows: WordListRow[], names: string[]): WordListColumn[] {
   const samples = sampleColumns(rows, names);
-  for (const sample of samples) sample.role = findEvidentRole(sample);
-  settleDateRoles(samples);
-  settleWordRoles(samples, rows.length);
+  for (const sample of samples) sample.role = inferRole(sample);
+  deduplicateDateRoles(samples);
+  deduplicateWordRoles(samples, rows.length);
   // Text without a column name is usually the rest of a note that contains the delimiter.
   return samples.map((sample) =>
     toColumn(sample, sample.role ?? (sample.name ? 'ignored' : 'meaning')),
   );
 }
 
-/** Gives column `index` the role. A column that held a non-repeatable role takes the vacated one. */
+/** Gives column `index` the role. Another column with that role, unless it may repeat, swaps. */
 export function reassignColumn(
   columns: WordListColumn[],
   index: number,
   role: ColumnRole,
 ): WordListColumn[] {
-  const vacatedRole = columns.find((column) => column.index === index)?.role ?? 'ignored';
+  const previousRole = columns.find((column) => column.index === index)?.role ?? 'ignored';
   return columns.map((column) => {
     if (column.index === index) return { ...column, role };
-    const isDisplaced = column.role === role && !isRepeatableRole(role);
-    return isDisplaced ? { ...column, role: vacatedRole } : column;
+    const hasConflictingRole = column.role === role && !isRepeatableRole(role);
+    return hasConflictingRole ? { ...column, role: previousRole } : column;
   });
 }

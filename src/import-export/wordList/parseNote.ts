@@ -98,10 +98,10 @@ export function parseNote(text: string): WordList {
       sectionDateText = '';
     } else {
       // A single word fills both sides, so that swapping them changes nothing.
-      const [left = '', right = left, ...remarks] = parts;
+      const [left = '', right = left, ...noteParts] = parts;
       rows.push({
         rowNumber,
-        cells: [left, right, dateText || sectionDateText, remarks.join(', ')],
+        cells: [left, right, dateText || sectionDateText, noteParts.join(', ')],
       });
     }
   }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { findRoleByName } from './columnNames';
-import { guessColumns, isMajority } from './columns';
+import { inferColumns, isMajority } from './columns';
 import { isDateLike } from './dateText';
 import { assertRowCount, MAX_SCANNED_ROW_COUNT, SAMPLE_ROW_COUNT } from './limits';
 import type { WordList, WordListRow } from './types';
@@ -35,7 +35,7 @@ function listValues({ cells }: WordListRow): string[] {
 function repairQuotes(text: string, delimiter: string): string {
   if (!text.includes('"')) return text;
   // As in `water, "milk, too"`.
-  const spacedQuote = new RegExp(`([${delimiter}]) {1,8}"(?!")`, 'g');
+  const quoteAfterSpace = new RegExp(`([${delimiter}]) {1,8}"(?!")`, 'g');
   // As in `"nana" or "ba"`.
   const letter = `[^"\\s${delimiter}]`;
   const partlyQuotedCell = new RegExp(
@@ -43,7 +43,7 @@ function repairQuotes(text: string, delimiter: string): string {
     'gm',
   );
   return text
-    .replace(spacedQuote, '$1"')
+    .replace(quoteAfterSpace, '$1"')
     .replace(partlyQuotedCell, (_, start, cell) => `${start}"${cell.replace(/"/g, '""')}"`);
 }
 
@@ -160,5 +160,5 @@ export function parseTable(
   const titles = allRows
     .slice(0, dataIndex ? dataIndex - 1 : startIndex)
     .map((row) => listValues(row).join(' '));
-  return { rows, columns: guessColumns(rows, names), titles };
+  return { rows, columns: inferColumns(rows, names), titles };
 }

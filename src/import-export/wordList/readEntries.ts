@@ -103,14 +103,14 @@ function findRangeProblem(date: CalendarDate, options: ReadingOptions): RowProbl
 }
 
 /** Few people write "25/01/11" year first, so that reading counts only when it is possible. */
-function readPlausibleDates(text: string, options: ReadingOptions): DateReadings {
+function readCandidateDates(text: string, options: ReadingOptions): DateReadings {
   const readings = readDateText(text);
   const { yearFirst, ...otherReadings } = readings;
-  const isImplausible =
+  const isYearFirstOutOfRange =
     yearFirst !== undefined &&
     yearFirst !== readings.dayFirst &&
     findRangeProblem(yearFirst, options) !== null;
-  return isImplausible ? otherReadings : readings;
+  return isYearFirstOutOfRange ? otherReadings : readings;
 }
 
 /** Validates each row and resolves its date. It yields to the UI, and stops when aborted. */
@@ -126,7 +126,7 @@ export async function readEntries(
   const readRow = (row: WordListRow): void => {
     entries.push(readTextFields(row, columns));
     for (const text of readDateCells(row, columns)) {
-      if (!readingsByText.has(text)) readingsByText.set(text, readPlausibleDates(text, options));
+      if (!readingsByText.has(text)) readingsByText.set(text, readCandidateDates(text, options));
     }
   };
   await forEachYielding(rows, readRow, signal);

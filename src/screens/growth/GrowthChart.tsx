@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 
 import { AppText } from '@/components/AppText';
 import { createSliderProps } from '@/components/sliderAccessibility';
+import { formatNumber } from '@/domain/formatting';
 import type { GrowthPoint } from '@/domain/growth';
 import type { ProfileColor } from '@/domain/types';
 import { spacing, useProfilePalette, useTheme } from '@/theme';
@@ -15,8 +16,6 @@ const PLOT_HEIGHT = 200;
 const PLOT_PADDING = { top: 36, horizontal: 20, bottom: 8 };
 const MONTH_LABEL_SPACING = 68;
 const MAX_LABEL_FONT_SCALE = 1.3;
-
-const countFormat = new Intl.NumberFormat();
 
 interface Props {
   points: GrowthPoint[];
@@ -121,7 +120,7 @@ export function GrowthChart(props: Props): ReactNode {
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               style={[styles.label, { bottom: PLOT_HEIGHT - getY(tick) + 2 }]}
             >
-              {countFormat.format(tick)}
+              {formatNumber(tick)}
             </AppText>
           ))}
         </View>

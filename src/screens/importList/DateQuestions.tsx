@@ -26,7 +26,7 @@ interface QuestionProps<Value> {
   onAnswer: (value: Value) => void;
 }
 
-function Question<Value extends string>(props: QuestionProps<Value>): ReactNode {
+function QuestionCard<Value extends string>(props: QuestionProps<Value>): ReactNode {
   const { title, options, answer, onAnswer } = props;
   const styles = useStyles();
   return (
@@ -75,7 +75,7 @@ export function DateQuestions({ questions, answers, onChange }: Props): ReactNod
   return (
     <>
       {dateOrder && (
-        <Question
+        <QuestionCard
           title={`Which day is ${quoteText(dateOrder.example)}?`}
           options={dateOrder.choices.map(({ order, date }) => ({
             value: order,
@@ -87,7 +87,7 @@ export function DateQuestions({ questions, answers, onChange }: Props): ReactNod
         />
       )}
       {missingDate && (
-        <Question
+        <QuestionCard
           title={`${formatCount(missingDate.rowCount, 'row has', 'rows have')} no date. Which date fits?`}
           options={[
             { value: 'rowAbove', label: 'Row above', detail: 'The same date' },

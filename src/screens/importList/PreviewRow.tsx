@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Divider } from '@/components/Divider';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { isolateText, joinDetails } from '@/domain/formatting';
+import { isolateText, joinDetails, joinLabelParts } from '@/domain/formatting';
 import { useDateFormatter } from '@/hooks/useToday';
 import type { PlannedRow, RowOutcome } from '@/import-export/wordList/planImport';
 import { createStyles, radii, spacing, type ColorToken } from '@/theme';
@@ -47,7 +47,7 @@ function EntryContent({ row: { entry, outcome }, isExcluded, onToggle }: Props):
   return (
     <Touchable
       role="checkbox"
-      aria-label={[childForm, correctWord, date, meaning, badge].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(childForm, correctWord, date, meaning, badge)}
       aria-checked={!isExcluded}
       disabled={outcome === 'duplicate' && !isExcluded}
       onPress={() => onToggle(rowNumber)}

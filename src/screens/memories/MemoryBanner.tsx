@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { isolateText } from '@/domain/formatting';
 import { formatYearsAgo } from '@/domain/memoryViews';
-import { useLeadingMemory } from '@/hooks/useMemories';
+import { useFirstMemory } from '@/hooks/useMemories';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { openMemories } from './openMemories';
@@ -14,7 +14,7 @@ import { openMemories } from './openMemories';
 /** The word list's link to Memories. It renders nothing while the child has no memory. */
 export function MemoryBanner({ profileId }: { profileId: string }): ReactNode {
   const styles = useStyles();
-  const memory = useLeadingMemory(profileId);
+  const memory = useFirstMemory(profileId);
   if (!memory) return null;
   const yearsAgo = formatYearsAgo(memory.yearsAgo);
   return (

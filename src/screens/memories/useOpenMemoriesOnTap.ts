@@ -1,20 +1,14 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 
-import { useApplication } from '@/hooks/useApplication';
-
+import { useReminderTaps } from '@/hooks/useReminders';
 import { openMemories } from './openMemories';
 
 /** Opens Memories when a reminder is tapped. The returned ref is true after the first tap. */
 export function useOpenMemoriesOnTap(): RefObject<boolean> {
-  const { reminders } = useApplication();
   const hasTappedRef = useRef(false);
-  useEffect(
-    () =>
-      reminders.subscribeToTaps(() => {
-        hasTappedRef.current = true;
-        openMemories();
-      }),
-    [reminders],
-  );
+  useReminderTaps(() => {
+    hasTappedRef.current = true;
+    openMemories();
+  });
   return hasTappedRef;
 }

@@ -5,7 +5,7 @@ import type { PaidFeature } from '@/billing/entitlementRules';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { FEATURE_DESCRIPTIONS } from '@/components/purchases/featureDescriptions';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 interface Props {
   feature: PaidFeature;
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
     rowGap: spacing.tiny,
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
   },
   texts: { maxWidth: '100%' },
   wrappingTexts: { flexGrow: 1, flexBasis: 160 },

@@ -10,7 +10,7 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { formatProfileDetails } from '@/domain/formatting';
+import { formatProfileDetails, joinLabelParts } from '@/domain/formatting';
 import type { ProfileCard } from '@/domain/views';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
@@ -26,7 +26,7 @@ export function ProfileListCard({ profile }: { profile: ProfileCard }): ReactNod
   const { latestWord } = profile;
   return (
     <Touchable
-      aria-label={[profile.name, sharingLabel, details].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(profile.name, sharingLabel, details)}
       onPress={() => router.navigate(`/profiles/${profile.id}`)}
     >
       <Card style={styles.card}>

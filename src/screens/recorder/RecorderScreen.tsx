@@ -39,7 +39,7 @@ function ProfileRecorder({ profile, controller }: Props): ReactNode {
     [controller],
   );
 
-  function continueTo(route: Href): void {
+  function replaceRoute(route: Href): void {
     if (isTakeHandledRef.current) return;
     isTakeHandledRef.current = true;
     router.replace(route);
@@ -66,7 +66,7 @@ function ProfileRecorder({ profile, controller }: Props): ReactNode {
           icon="versions"
           variant="plain"
           size="small"
-          onPress={() => continueTo(getChooseWordRoute(draft))}
+          onPress={() => replaceRoute(getChooseWordRoute(draft))}
         />
       )}
     </View>
@@ -76,8 +76,8 @@ function ProfileRecorder({ profile, controller }: Props): ReactNode {
     <RecorderPanel
       controller={controller}
       color={profile.color}
-      onKeep={(draft) => continueTo(getNewWordRoute(draft))}
-      onContinueWithoutAudio={() => continueTo(`/profiles/${profile.id}/words/new`)}
+      onKeep={(draft) => replaceRoute(getNewWordRoute(draft))}
+      onContinueWithoutAudio={() => replaceRoute(`/profiles/${profile.id}/words/new`)}
       renderTakeActions={renderTakeActions}
     />
   );

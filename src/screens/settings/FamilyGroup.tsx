@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { formatNumber } from '@/domain/formatting';
 import { useFamilies } from '@/hooks/useSharing';
 import { useSyncStatus } from '@/hooks/useSync';
 
@@ -26,7 +27,7 @@ export function FamilyGroup(): ReactNode {
       <ListRow
         icon="people"
         label="Shared members"
-        value={memberCount > 0 ? memberCount.toLocaleString() : undefined}
+        value={memberCount > 0 ? formatNumber(memberCount) : undefined}
         onPress={() => router.navigate('/settings/members')}
       />
       <ListRow

@@ -25,7 +25,7 @@ import { useDateFormatter } from '@/hooks/useToday';
 
 type FormatDay = (timestamp: Timestamp) => string;
 
-function describeStatus(
+function describeOwnership(
   feature: PaidFeature,
   state: EntitlementState,
   formatDay: FormatDay,
@@ -41,7 +41,7 @@ function describeStatus(
   return `${state.syncActive ? 'Paid until' : 'Ended on'} ${formatDay(state.syncExpiresAt)}`;
 }
 
-function describeOutage(state: EntitlementState, formatDay: FormatDay): string | null {
+function describeVerificationFailure(state: EntitlementState, formatDay: FormatDay): string | null {
   if (!state.hasVerificationFailed || state.lastVerifiedAt === null) return null;
   return hasAnyFeature(state)
     ? `Your purchases keep working until ${formatDay(getCacheExpiresAt(state.lastVerifiedAt))}. Go online before then to confirm them.`
@@ -54,15 +54,15 @@ export function PurchasesScreen(): ReactNode {
   const { requireFeature } = usePaywall();
   const { formatFullDate } = useDateFormatter();
   const formatDay: FormatDay = (timestamp) => formatFullDate(toCalendarDate(timestamp));
-  const outageMessage = describeOutage(entitlements, formatDay);
+  const verificationMessage = describeVerificationFailure(entitlements, formatDay);
 
   return (
     <Screen
       title="Purchases"
       footer={transaction.outcome && <TransactionNotice transaction={transaction} />}
     >
-      {outageMessage && (
-        <Notice tone="warning" title="The store can’t be reached" message={outageMessage} />
+      {verificationMessage && (
+        <Notice tone="warning" title="The store can’t be reached" message={verificationMessage} />
       )}
       <ListGroup
         hasIcons
@@ -79,7 +79,7 @@ export function PurchasesScreen(): ReactNode {
               key={feature}
               icon={FEATURE_DESCRIPTIONS[feature].icon}
               label={FEATURE_DESCRIPTIONS[feature].name}
-              description={describeStatus(feature, entitlements, formatDay)}
+              description={describeOwnership(feature, entitlements, formatDay)}
               trailing={isOwned && <Icon name="checkCircle" color="successColor" />}
               onPress={isOwned ? undefined : () => void requireFeature(feature)}
             />

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { formatByteCount } from '@/domain/formatting';
+import { formatByteCount, formatNumber } from '@/domain/formatting';
 import { useServices } from '@/hooks/useApplication';
 import { useDeletedItems } from '@/hooks/useDeletedItems';
 import { usePreference } from '@/hooks/usePreferences';
@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon="trash"
           label="Recently deleted"
-          value={deletedItemCount ? deletedItemCount.toLocaleString() : undefined}
+          value={deletedItemCount ? formatNumber(deletedItemCount) : undefined}
           onPress={() => router.navigate('/settings/recently-deleted')}
         />
         <ListRow icon="lock" label="Privacy" onPress={() => router.navigate('/settings/privacy')} />

@@ -1,6 +1,7 @@
 import type { EntitlementState } from '@/billing/entitlementRules';
 import type { IconName } from '@/components/Icon';
-import { formatCount, type DateFormatter } from '@/domain/formatting';
+import type { DateFormatter } from '@/domain/dateFormatter';
+import { formatCount, formatNumber } from '@/domain/formatting';
 import type { SyncPhase, SyncProgress, SyncStatus } from '@/sync/SyncStatus';
 
 export type SyncStep =
@@ -57,7 +58,7 @@ export function hasBlockedChanges(status: SyncStatus): boolean {
 /** The value of the Sync row in Settings. */
 export function getSyncLabel(status: SyncStatus): string {
   if (status.phase === 'offline' && status.waitingCount > 0) {
-    return `Offline, ${status.waitingCount.toLocaleString()} waiting`;
+    return `Offline, ${formatNumber(status.waitingCount)} waiting`;
   }
   if (status.phase !== 'upToDate') return PHASE_LABELS[status.phase];
   if (hasBlockedChanges(status) || status.isPhoneReviewNeeded) return 'Needs attention';
@@ -77,7 +78,7 @@ function describeProgress(progress: SyncProgress | null): string {
     step === 'upload'
       ? formatCount(totalCount, 'word')
       : formatCount(totalCount, 'recording or photo', 'recordings and photos');
-  return `${completedCount.toLocaleString()} of ${total}`;
+  return `${formatNumber(completedCount)} of ${total}`;
 }
 
 function describeUpToDate(status: SyncStatus, formatter: DateFormatter): SyncSummary {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { describeError } from '@/components/describeError';
 import { RoundButton } from '@/components/RoundButton';
 import { useActionSheet } from '@/components/sheets/useActionSheet';
-import { showToast } from '@/components/toast';
+import { showFailureToast, showToast } from '@/components/toast';
 import type { WordDetails } from '@/domain/views';
 import { useShareRecording } from '@/hooks/useExport';
 import { useDateFormatter } from '@/hooks/useToday';
@@ -24,7 +23,7 @@ export function ShareRecordingButton({ word }: { word: WordDetails }): ReactNode
   const shareRecording = (version: RecordedVersion): void =>
     mutate(version, {
       onSuccess: (isShared) => isShared || showToast(MISSING_FILE_MESSAGE, { tone: 'info' }),
-      onError: (error) => showToast(describeError(error, FAILURE_MESSAGE), { tone: 'error' }),
+      onError: (error) => showFailureToast(error, FAILURE_MESSAGE),
     });
   const showVersions = (): void =>
     showActions({

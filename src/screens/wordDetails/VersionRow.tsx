@@ -7,7 +7,7 @@ import { PlayButton } from '@/components/audio/PlayButton';
 import { Waveform } from '@/components/audio/Waveform';
 import { Touchable } from '@/components/Touchable';
 import { calculateAge } from '@/domain/age';
-import { formatLongAge, formatShortAge, joinDetails } from '@/domain/formatting';
+import { formatLongAge, formatShortAge, joinDetails, joinLabelParts } from '@/domain/formatting';
 import type { Version } from '@/domain/types';
 import type { ProfileSummary } from '@/domain/views';
 import { useIsActiveItem } from '@/hooks/usePlayback';
@@ -34,9 +34,12 @@ export function VersionRow({ version, profile, isCurrent, isOldest }: Props): Re
   const { width, fontScale } = useWindowDimensions();
   const date = useDateFormatter().formatFullDate(heardOn);
   const age = calculateAge(profile.birthDate, heardOn);
-  const label = [childForm, date, age && formatLongAge(age), isCurrent && 'current version']
-    .filter(Boolean)
-    .join(', ');
+  const label = joinLabelParts(
+    childForm,
+    date,
+    age && formatLongAge(age),
+    isCurrent && 'current version',
+  );
 
   const texts = (
     <>

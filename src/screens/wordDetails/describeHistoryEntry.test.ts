@@ -1,4 +1,4 @@
-import { createDateFormatter } from '@/domain/formatting';
+import { createDateFormatter } from '@/domain/dateFormatter';
 import type { HistoryEntry } from '@/domain/views';
 
 import { describeHistoryEntry, getAuthorLabel } from './describeHistoryEntry';

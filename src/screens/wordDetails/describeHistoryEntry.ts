@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/Icon';
-import { formatPrecisePosition, type DateFormatter } from '@/domain/formatting';
+import type { DateFormatter } from '@/domain/dateFormatter';
+import { formatPrecisePosition } from '@/domain/formatting';
 import { calendarDateSchema } from '@/domain/inputSchemas';
 import type { HistoryEntry } from '@/domain/views';
 

@@ -1,15 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/toast';
 import { createWordWithVersionSchema, type WordWithVersionInput } from '@/domain/inputSchemas';
 import type { Draft } from '@/domain/types';
 import type { ProfileSummary } from '@/domain/views';
-import { useApplication } from '@/hooks/useApplication';
+import { useNewId } from '@/hooks/useNewId';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useToday } from '@/hooks/useToday';
+import { useWordActions } from '@/hooks/useWordActions';
 import { useNewWordContext } from '@/hooks/useWordDetails';
-import { findDuplicateWord } from '@/storage/wordQueries';
-import { addDuplicateAsVersion, createWord } from '@/storage/words';
 
 import { EntryForm, type CloseForm } from './EntryForm';
 import { FormLoader } from './FormLoader';
@@ -26,27 +25,25 @@ function AddWordForm({
   profile: ProfileSummary;
   draft: Draft | null;
 }): ReactNode {
-  const { journal } = useApplication();
+  const { findDuplicateWord, addDuplicateAsVersion, createWord } = useWordActions();
   const today = useToday();
-  const { askAboutDuplicate, isAsking } = useDuplicateSheet();
+  const { showDuplicateSheet, isAwaitingChoice } = useDuplicateSheet();
   const { runWithinLimits } = usePaywall();
-  const [recordId] = useState(() => journal.cryptography.createId());
+  const recordId = useNewId();
   const profileId = profile.id;
 
   async function saveWord(values: WordWithVersionInput, close: CloseForm): Promise<void> {
-    const duplicate = await findDuplicateWord(journal, {
+    const duplicate = await findDuplicateWord({
       profileId,
       correctWord: values.correctWord,
     });
-    const choice = duplicate ? await askAboutDuplicate({ profile, duplicate }) : 'saveAnyway';
+    const choice = duplicate ? await showDuplicateSheet({ profile, duplicate }) : 'saveAnyway';
     if (!choice) return;
     if (duplicate && choice === 'addVersion') {
-      await addDuplicateAsVersion(journal, { wordId: duplicate.id, versionId: recordId }, values);
+      await addDuplicateAsVersion({ wordId: duplicate.id, versionId: recordId }, values);
       showToast('New version added');
       close();
-    } else if (
-      await runWithinLimits(() => createWord(journal, { profileId, wordId: recordId }, values))
-    ) {
+    } else if (await runWithinLimits(() => createWord({ profileId, wordId: recordId }, values))) {
       showToast('Word saved');
       close();
     }
@@ -63,7 +60,7 @@ function AddWordForm({
         photoMediaId: null,
       }}
       onSave={saveWord}
-      isAsking={isAsking}
+      isAwaitingChoice={isAwaitingChoice}
     >
       <WordFields profile={profile} />
     </EntryForm>

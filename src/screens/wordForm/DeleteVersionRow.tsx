@@ -7,9 +7,8 @@ import { ListRow } from '@/components/ListRow';
 import { showErrorToast, showToast } from '@/components/toast';
 import { JournalError } from '@/domain/JournalError';
 import type { Version } from '@/domain/types';
-import { useApplication } from '@/hooks/useApplication';
-import { deleteVersion, restoreVersion } from '@/storage/deletion';
 
+import { useWordActions } from '@/hooks/useWordActions';
 import { useCloseForm } from './EntryForm';
 import { useDeleteWord } from './useDeleteWord';
 
@@ -18,14 +17,14 @@ const WORD_SCREEN_COUNT = 2;
 
 export function DeleteVersionRow({ version }: { version: Version }): ReactNode {
   const closeForm = useCloseForm();
-  const { journal } = useApplication();
+  const { deleteVersion, restoreVersion } = useWordActions();
   const requestWordDeletion = useDeleteWord(() =>
     closeForm(() => router.dismiss(WORD_SCREEN_COUNT)),
   );
-  const undoDeletion = (): void => void restoreVersion(journal, version.id).catch(showErrorToast);
+  const undoDeletion = (): void => void restoreVersion(version.id).catch(showErrorToast);
 
   const deletion = useMutation({
-    mutationFn: () => deleteVersion(journal, version.id),
+    mutationFn: () => deleteVersion(version.id),
     onSuccess() {
       showToast('Version deleted', { action: { label: 'Undo', onPress: undoDeletion } });
       closeForm();

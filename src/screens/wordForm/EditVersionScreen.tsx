@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { createVersionSchema, type VersionInput } from '@/domain/inputSchemas';
-import { useApplication } from '@/hooks/useApplication';
+import { pickEditedFields } from '@/domain/pickChangedFields';
 import { useToday } from '@/hooks/useToday';
+import { useWordActions } from '@/hooks/useWordActions';
 import { useVersionContext } from '@/hooks/useWordDetails';
-import { updateVersion } from '@/storage/versions';
 import type { VersionContext } from '@/storage/wordContext';
-import { pickEditedFields } from '@/storage/wordEdits';
 
 import { DeleteVersionRow } from './DeleteVersionRow';
 import { EntryForm, type CloseForm } from './EntryForm';
@@ -17,13 +16,13 @@ import { WordCaption } from './WordCaption';
 const TITLE = 'Edit version';
 
 function EditVersionForm({ word, profile, version }: VersionContext): ReactNode {
-  const { journal } = useApplication();
+  const { updateVersion } = useWordActions();
   const today = useToday();
   const { childForm, heardOn, audio } = version;
   const initialValues: VersionInput = { childForm, heardOn, audio };
 
   async function saveVersion(values: VersionInput, close: CloseForm): Promise<void> {
-    await updateVersion(journal, version.id, pickEditedFields(initialValues, values));
+    await updateVersion(version.id, pickEditedFields(initialValues, values));
     close();
   }
 

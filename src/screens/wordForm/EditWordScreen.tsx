@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { showToast } from '@/components/toast';
 import { createWordWithVersionSchema, type WordWithVersionInput } from '@/domain/inputSchemas';
 import { normalizeWord } from '@/domain/normalizeWord';
-import { useApplication } from '@/hooks/useApplication';
+import { pickEditedFields } from '@/domain/pickChangedFields';
 import { useToday } from '@/hooks/useToday';
+import { useWordActions } from '@/hooks/useWordActions';
 import { useWordContext } from '@/hooks/useWordDetails';
 import type { WordContext } from '@/storage/wordContext';
-import { mergeEditedWord, pickEditedFields, saveWordEdit } from '@/storage/wordEdits';
-import { findDuplicateWord } from '@/storage/wordQueries';
 
 import { EntryForm, type CloseForm } from './EntryForm';
 import { FormLoader } from './FormLoader';
@@ -21,9 +20,9 @@ const MERGE_NOTE = 'Adding it joins the two into one word, with all their versio
 
 /** Edits the word together with its current version. */
 function EditWordForm({ word, profile }: WordContext): ReactNode {
-  const { journal } = useApplication();
+  const { findDuplicateWord, mergeEditedWord, saveWordEdit } = useWordActions();
   const today = useToday();
-  const { askAboutDuplicate, isAsking } = useDuplicateSheet();
+  const { showDuplicateSheet, isAwaitingChoice } = useDuplicateSheet();
   const { id: versionId, childForm, heardOn, audio } = word.currentVersion;
   const initialValues: WordWithVersionInput = {
     childForm,
@@ -40,24 +39,24 @@ function EditWordForm({ word, profile }: WordContext): ReactNode {
     const isRenamed = normalizeWord(correctWord) !== normalizeWord(word.correctWord);
     const duplicate =
       isRenamed &&
-      (await findDuplicateWord(journal, {
+      (await findDuplicateWord({
         profileId: profile.id,
         correctWord,
         excludedWordId: word.id,
       }));
     const choice = duplicate
-      ? await askAboutDuplicate({ profile, duplicate, note: MERGE_NOTE })
+      ? await showDuplicateSheet({ profile, duplicate, note: MERGE_NOTE })
       : 'saveAnyway';
     if (!choice) return;
     if (duplicate && choice === 'addVersion') {
-      await mergeEditedWord(journal, edit, duplicate.id);
+      await mergeEditedWord(edit, duplicate.id);
       showToast('The two words are now one');
       close(() => {
         router.back();
         router.replace(`/words/${duplicate.id}`);
       });
     } else {
-      await saveWordEdit(journal, edit);
+      await saveWordEdit(edit);
       close();
     }
   }
@@ -72,7 +71,7 @@ function EditWordForm({ word, profile }: WordContext): ReactNode {
       })}
       initialValues={initialValues}
       onSave={saveWord}
-      isAsking={isAsking}
+      isAwaitingChoice={isAwaitingChoice}
     >
       <WordFields profile={profile} />
     </EntryForm>

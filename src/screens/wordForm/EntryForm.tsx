@@ -34,13 +34,13 @@ interface Props<Values extends VersionInput> {
   /** Calls `close` once it has saved. An error that it throws is shown above the form. */
   onSave: (values: Values, close: CloseForm) => Promise<void>;
   /** `onSave` is waiting for the user's answer, so the form shows no progress. */
-  isAsking?: boolean;
+  isAwaitingChoice?: boolean;
   children: ReactNode;
 }
 
 /** The sheet, validation, saving and discard question of every word and version form. */
 export function EntryForm<Values extends VersionInput>(props: Props<Values>): ReactNode {
-  const { title, schema, initialValues, onSave, isAsking = false, children } = props;
+  const { title, schema, initialValues, onSave, isAwaitingChoice = false, children } = props;
   const { haptics } = useServices();
   const form = useForm<Values>({
     resolver: zodResolver(schema),
@@ -81,7 +81,7 @@ export function EntryForm<Values extends VersionInput>(props: Props<Values>): Re
       <FormSheet
         title={title}
         onConfirm={submitForm}
-        isBusy={save.isPending && !isAsking}
+        isBusy={save.isPending && !isAwaitingChoice}
         isConfirmDisabled={isStoringPhoto}
         errorMessage={save.error && describeError(save.error)}
       >

@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/toast';
 import { createVersionSchema, type VersionInput } from '@/domain/inputSchemas';
 import type { Draft } from '@/domain/types';
-import { useApplication } from '@/hooks/useApplication';
+import { useNewId } from '@/hooks/useNewId';
 import { useToday } from '@/hooks/useToday';
+import { useWordActions } from '@/hooks/useWordActions';
 import { useNewVersionContext } from '@/hooks/useWordDetails';
-import { addVersion } from '@/storage/versions';
 import type { WordContext } from '@/storage/wordContext';
 
 import { EntryForm, type CloseForm } from './EntryForm';
@@ -22,12 +22,12 @@ function NewVersionForm({
   profile,
   draft,
 }: WordContext & { draft: Draft | null }): ReactNode {
-  const { journal } = useApplication();
+  const { addVersion } = useWordActions();
   const today = useToday();
-  const [versionId] = useState(() => journal.cryptography.createId());
+  const versionId = useNewId();
 
   async function saveVersion(values: VersionInput, close: CloseForm): Promise<void> {
-    await addVersion(journal, { wordId: word.id, versionId }, values);
+    await addVersion({ wordId: word.id, versionId }, values);
     showToast('New version added');
     close();
   }

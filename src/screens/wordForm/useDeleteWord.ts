@@ -1,11 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useConfirmSheet } from '@/components/sheets/useConfirmSheet';
 import { showErrorToast, showToast } from '@/components/toast';
 import { DELETED_RETENTION_DAYS, FREE_WORD_COUNT } from '@/domain/limits';
-import { useJournalMutation } from '@/hooks/journalQueries';
-import { useApplication } from '@/hooks/useApplication';
 import { usePaywall } from '@/hooks/usePaywall';
-import { deleteWord, restoreWord } from '@/storage/deletion';
-import { checkCanAddWord } from '@/storage/writeRules';
+import { useWordActions } from '@/hooks/useWordActions';
 
 const RETENTION_MESSAGE = `It stays in Recently deleted for ${DELETED_RETENTION_DAYS} days, with its recordings.`;
 const LIMIT_MESSAGE = `Bringing it back needs Unlimited words while ${FREE_WORD_COUNT} others are saved.`;
@@ -19,17 +17,17 @@ interface DeletionRequest {
 
 /** Returns a function that asks, deletes the word, calls `onDeleted` and offers Undo. */
 export function useDeleteWord(onDeleted: () => void): (request: DeletionRequest) => Promise<void> {
-  const { journal } = useApplication();
+  const { checkCanAddWord, deleteWord, restoreWord } = useWordActions();
   const confirm = useConfirmSheet();
   const { runWithinLimits } = usePaywall();
-  const deletion = useJournalMutation(deleteWord);
+  const deletion = useMutation({ mutationFn: (wordId: string) => deleteWord(wordId) });
 
   function undoDeletion(wordId: string): void {
-    runWithinLimits(() => restoreWord(journal, wordId)).catch(showErrorToast);
+    runWithinLimits(() => restoreWord(wordId)).catch(showErrorToast);
   }
 
   return async ({ wordId, profileId, title, reason }) => {
-    const isAtLimit = await checkCanAddWord(journal, profileId).then(
+    const isAtLimit = await checkCanAddWord(profileId).then(
       () => false,
       () => true,
     );

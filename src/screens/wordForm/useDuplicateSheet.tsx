@@ -69,16 +69,16 @@ function DuplicateChoices({ title, profile, duplicate, note, onClose }: Props): 
 
 interface DuplicateSheet {
   /** Cancel resolves to undefined. */
-  askAboutDuplicate(options: DuplicateOptions): Promise<DuplicateChoice | undefined>;
-  isAsking: boolean;
+  showDuplicateSheet(options: DuplicateOptions): Promise<DuplicateChoice | undefined>;
+  isAwaitingChoice: boolean;
 }
 
 export function useDuplicateSheet(): DuplicateSheet {
   const showSheet = useSheet();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isAwaitingChoice, setIsAsking] = useState(false);
   return {
-    isAsking,
-    askAboutDuplicate(options) {
+    isAwaitingChoice,
+    showDuplicateSheet(options) {
       const title = `${options.profile.name} already has this word`;
       setIsAsking(true);
       return showSheet<DuplicateChoice>({

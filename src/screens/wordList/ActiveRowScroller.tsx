@@ -2,15 +2,16 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 
 import type { WordSummary } from '@/domain/views';
+import { useIsPlayingAll } from '@/hooks/usePlayAll';
 import { useActiveItemId } from '@/hooks/usePlayback';
-import { useIsPlayingAll, type WordList } from '@/hooks/useWordList';
+import { type WordListQuery } from '@/hooks/useWordList';
 
 interface Props {
-  wordList: WordList;
+  wordList: WordListQuery;
   listRef: RefObject<FlashListRef<WordSummary> | null>;
 }
 
-function revealRow(list: FlashListRef<WordSummary>, index: number): void {
+function scrollToRow(list: FlashListRef<WordSummary>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index < startIndex || index > endIndex) {
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: true });
@@ -36,7 +37,7 @@ export function ActiveRowScroller({ wordList, listRef }: Props): null {
   }, [isPlayingAll, index, words]);
 
   useEffect(() => {
-    if (listRef.current && index !== null && index !== -1) revealRow(listRef.current, index);
+    if (listRef.current && index !== null && index !== -1) scrollToRow(listRef.current, index);
   }, [index, listRef]);
 
   return null;

@@ -85,7 +85,8 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
             renderItem: ({ item }) => <WordRow word={item} color={profile.color} />,
             onEndReached: wordList.loadNextPage,
             onEndReachedThreshold: 2,
-            ListFooterComponent: profile.wordCount > 0 ? <View style={styles.playerSpace} /> : null,
+            ListFooterComponent:
+              profile.wordCount > 0 ? <View style={styles.playerSpacer} /> : null,
             ListEmptyComponent: (
               <QueryState query={wordList}>
                 {() => <WordListEmptyState profile={profile} isSearching={search !== ''} />}
@@ -100,4 +101,4 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
 }
 
 // Lets the last row scroll far enough to show its player, before that has been laid out.
-const styles = StyleSheet.create({ playerSpace: { height: 104 } });
+const styles = StyleSheet.create({ playerSpacer: { height: 104 } });

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { describeError } from '@/components/describeError';
 import { RoundButton } from '@/components/RoundButton';
-import { showErrorToast, showToast } from '@/components/toast';
+import { showErrorToast, showFailureToast, showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import type { ProfileSummary } from '@/domain/views';
 import { useAddRoutes } from '@/hooks/useAddRoutes';
-import { usePlayAll, type WordFilter } from '@/hooks/useWordList';
-import { createStyles, FLOATING_SHADOW, radii, sizes, spacing, useTheme } from '@/theme';
+import { usePlayAll } from '@/hooks/usePlayAll';
+import { type WordFilter } from '@/hooks/useWordList';
+import { createStyles, radii, shadows, sizes, spacing, useTheme } from '@/theme';
 
 const FADE_HEIGHT = 28;
 
@@ -28,7 +28,7 @@ function PlayAllButton({
       if (!(await play())) showToast('None of these words has a recording yet.', { tone: 'info' });
     } catch (error) {
       const fallback = 'The recordings couldn’t be played. Please try again.';
-      showToast(describeError(error, fallback), { tone: 'error' });
+      showFailureToast(error, fallback);
     }
   }
 
@@ -117,7 +117,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.small,
     borderRadius: radii.round,
     backgroundColor: colors.recordingColor,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: shadows.floating,
   },
   recordRing: { flex: 1, borderRadius: radii.round, borderWidth: 3, borderColor: colors.onFill },
 }));

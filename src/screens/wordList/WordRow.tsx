@@ -8,7 +8,7 @@ import { PlayButton } from '@/components/audio/PlayButton';
 import { Divider } from '@/components/Divider';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { formatCount, isolateText, joinDetails } from '@/domain/formatting';
+import { formatCount, isolateText, joinDetails, joinLabelParts } from '@/domain/formatting';
 import type { ProfileColor, SyncState } from '@/domain/types';
 import type { WordSummary } from '@/domain/views';
 import { useIsActiveItem } from '@/hooks/usePlayback';
@@ -40,9 +40,7 @@ export const WordRow = memo(function WordRow({ word, color }: Props): ReactNode 
     <View>
       <View style={styles.row}>
         <Touchable
-          aria-label={[word.childForm, word.correctWord, details, syncMark?.label]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={joinLabelParts(word.childForm, word.correctWord, details, syncMark?.label)}
           onPress={() => router.navigate(`/words/${word.id}`)}
           style={styles.texts}
         >

@@ -7,17 +7,20 @@ const LOAD_TIMEOUT_MS = 10_000;
 
 function replaceSource(nativePlayer: AudioPlayer, uri: string): Promise<void> {
   return new Promise((resolve, reject) => {
-    const settle = (error?: string): void => {
+    const settlePromise = (error?: string): void => {
       clearTimeout(timeout);
       subscription.remove();
       if (error) reject(new Error(`Loading ${uri} failed: ${error}`));
       else resolve();
     };
-    const timeout = setTimeout(() => settle(`timeout of ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
+    const timeout = setTimeout(
+      () => settlePromise(`timeout of ${LOAD_TIMEOUT_MS} ms`),
+      LOAD_TIMEOUT_MS,
+    );
     const subscription = nativePlayer.addListener('playbackStatusUpdate', ({ error }) => {
-      if (error) settle(error);
+      if (error) settlePromise(error);
       // An event can describe the previous file, but the property is current.
-      else if (nativePlayer.isLoaded) settle();
+      else if (nativePlayer.isLoaded) settlePromise();
     });
     nativePlayer.replace({ uri });
   });

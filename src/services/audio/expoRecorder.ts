@@ -35,7 +35,10 @@ function createNativeRecorder(options: RecordingOptions): AudioRecorder {
   return new AudioModule.AudioRecorder({ ...options, ...platformOptions });
 }
 
-function createSession(recorder: AudioRecorder, release: () => Promise<void>): RecorderSession {
+function createSession(
+  recorder: AudioRecorder,
+  releaseRecorder: () => Promise<void>,
+): RecorderSession {
   let finalStatus: RecordingStatus | undefined;
   let handleFinish: (() => void) | undefined;
   const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
@@ -81,7 +84,7 @@ function createSession(recorder: AudioRecorder, release: () => Promise<void>): R
         return await finishFile();
       } finally {
         subscription.remove();
-        await release();
+        await releaseRecorder();
       }
     },
   };
@@ -100,7 +103,7 @@ export function createExpoRecorder(createRecorder = createNativeRecorder): Recor
     async start(maxDurationMs) {
       const unlock = await mutex.acquire();
       let recorder: AudioRecorder | undefined;
-      const release = async (): Promise<void> => {
+      const releaseRecorder = async (): Promise<void> => {
         recorder?.release();
         // A failure to leave recording mode must not discard the take.
         await setAudioMode('playback').catch((error: unknown) =>
@@ -115,9 +118,9 @@ export function createExpoRecorder(createRecorder = createNativeRecorder): Recor
         recorder.record({ forDuration: maxDurationMs / 1000 });
         // With `forDuration`, iOS reports no error when it could not start.
         if (!recorder.isRecording) throw new Error('record() left isRecording false');
-        return createSession(recorder, release);
+        return createSession(recorder, releaseRecorder);
       } catch (error) {
-        await release();
+        await releaseRecorder();
         throw error;
       }
     },
