@@ -43,7 +43,11 @@ export function DeletedItemCard({ item, profile, onRestore, onPurge }: Props): R
           </AppText>
         </View>
         {audio && (
-          <PlayButton item={{ id: `deleted-${id}`, audio }} color={profile.color} label={childForm} />
+          <PlayButton
+            item={{ id: `deleted-${id}`, audio }}
+            color={profile.color}
+            label={childForm}
+          />
         )}
       </View>
       {!profile.isReadOnly && (
