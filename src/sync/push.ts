@@ -16,12 +16,14 @@ import type { SyncContext } from './SyncContext';
 import type { ProfileSession } from './syncState';
 
 const MAX_PUSH_CHANGE_COUNT = 2000;
-const MAX_PUSH_BYTE_COUNT = 4 * 1024 * 1024;
+/** The server takes 4 MiB, of which the rest of the request needs less than 1 KiB. */
+const MAX_CHANGES_BYTE_COUNT = 4_000_000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const UPLOAD_BATCH_WORD_COUNT = 200;
 
 interface PushTarget {
-  cursor: string | null;
+  /** A promise makes the request wait for the one before it, already serialized. */
+  cursor: string | null | Promise<string | null>;
   mode: 'normal' | 'restore';
 }
 
@@ -45,35 +47,38 @@ async function sendChanges(
   context: SyncContext,
   session: ProfileSession,
   changes: IdentifiedChange[],
-  { cursor, mode }: PushTarget,
+  target: PushTarget,
 ): Promise<PushOutcome> {
-  if (changes.length === 0) return { changes, results: [], cursor };
-  const body = {
-    profileId: session.profile.profileId,
-    cursor: cursor ?? undefined,
-    mode,
-    displayName: context.journal.preferences.getState().authorName || undefined,
-    changes: changes.map(toApiChange),
-  };
-  const json = JSON.stringify(body);
+  if (changes.length === 0) return { changes, results: [], cursor: await target.cursor };
+  const apiChanges = changes.map(toApiChange);
+  const changesJson = JSON.stringify(apiChanges);
   const isTooLarge =
     changes.length > MAX_PUSH_CHANGE_COUNT ||
-    json.length * MAX_BYTES_PER_CODE_UNIT > MAX_PUSH_BYTE_COUNT;
+    changesJson.length * MAX_BYTES_PER_CODE_UNIT > MAX_CHANGES_BYTE_COUNT;
   if (isTooLarge && changes.length > 1) {
     const splitIndex = Math.ceil(changes.length / 2);
-    const head = await sendChanges(context, session, changes.slice(0, splitIndex), {
-      cursor,
-      mode,
-    });
-    const target = { cursor: head.cursor, mode };
-    const tail = await sendChanges(context, session, changes.slice(splitIndex), target);
+    const head = await sendChanges(context, session, changes.slice(0, splitIndex), target);
+    const tailTarget = { ...target, cursor: head.cursor };
+    const tail = await sendChanges(context, session, changes.slice(splitIndex), tailTarget);
     return { changes, results: [...head.results, ...tail.results], cursor: tail.cursor };
   }
+
+  const cursor = await target.cursor;
+  const envelope = {
+    profileId: session.profile.profileId,
+    cursor: cursor ?? undefined,
+    mode: target.mode,
+    displayName: context.journal.preferences.getState().authorName || undefined,
+  };
+  const request = {
+    body: { ...envelope, changes: apiChanges },
+    bodySerializer: () => `{"changes":${changesJson},${JSON.stringify(envelope).slice(1)}`,
+  };
   const { data } = await sendRequest(
     context,
     session.token,
-    (client) => client.POST('/sync/push', { body, bodySerializer: () => json }),
-    json.length,
+    (client) => client.POST('/sync/push', request),
+    changesJson.length,
   );
   return { changes, results: data.results, cursor: data.cursor ?? cursor };
 }
@@ -116,13 +121,17 @@ export async function uploadAllRecords(
       batch.lastWordId && batch.wordCount === UPLOAD_BATCH_WORD_COUNT
         ? await readBatch(batch.lastWordId)
         : null;
-    const outcome = await request;
-    cursor = outcome.cursor;
+    const currentRequest = request;
     if (nextBatch) {
-      // The server works on the next batch while this outcome is stored and another is read.
-      request = prefetch(sendChanges(context, session, nextBatch.changes, { cursor, mode }));
-      await yieldToEventLoop();
+      const nextCursor = prefetch(currentRequest.then((outcome) => outcome.cursor));
+      request = prefetch(
+        sendChanges(context, session, nextBatch.changes, { cursor: nextCursor, mode }),
+      );
     }
+    const outcome = await currentRequest;
+    cursor = outcome.cursor;
+    // The server works on the next batch while this outcome is stored and another is read.
+    if (nextBatch) await yieldToEventLoop();
     await storeUploadOutcome(journal, profileId, batch, outcome);
     counts.completedCount = Math.min(counts.completedCount + batch.wordCount, counts.totalCount);
     batch = nextBatch;

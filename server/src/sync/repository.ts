@@ -1,4 +1,5 @@
 import { and, count, eq, gt, isNull, lte, sql } from 'drizzle-orm';
+import type { PgInsert } from 'drizzle-orm/pg-core';
 import { defineQuery, getOnlyRow, matchAnyId, type Executor } from '../database/client.js';
 import { changeReceipts, profiles, records } from '../database/schema.js';
 import type { SyncRecord } from './recordSchemas.js';
@@ -43,7 +44,7 @@ const selectReceipts = defineQuery((executor) => {
     .where(and(eq(profileId, profileIdParameter), matchAnyId(changeId, idsParameter)));
 });
 
-const upsertRecords = defineQuery((executor) => {
+function buildRecordInsert(executor: Executor): PgInsert<typeof records> {
   const rowCount = sql.placeholder('rowCount');
   const head = executor.$with('head').as(
     executor
@@ -66,7 +67,14 @@ const upsertRecords = defineQuery((executor) => {
         index integer, id uuid, entity text, "rootId" uuid,
         data json, "mergeState" json, "deletedAt" bigint)`,
     )
-    .onConflictDoUpdate({
+    .$dynamic();
+}
+
+const insertRecords = defineQuery(buildRecordInsert, 'insert_records');
+
+const upsertRecords = defineQuery(
+  (executor) =>
+    buildRecordInsert(executor).onConflictDoUpdate({
       target: [records.profileId, records.id, records.entity],
       set: {
         revision: sql`excluded.revision`,
@@ -74,8 +82,9 @@ const upsertRecords = defineQuery((executor) => {
         mergeState: sql`excluded.merge_state`,
         deletedAt: sql`excluded.deleted_at`,
       },
-    });
-}, 'upsert_records');
+    }),
+  'upsert_records',
+);
 
 const insertReceiptRows = defineQuery(
   (executor) =>
@@ -124,7 +133,7 @@ export async function writeRecords(
   transaction: Executor,
   profileId: string,
   storedRecords: StoredRecord[],
-  { now, addedBytes = 0 }: { now: number; addedBytes?: number },
+  { now, addedBytes = 0, areAllNew }: { now: number; addedBytes?: number; areAllNew?: boolean },
 ): Promise<void> {
   if (storedRecords.length === 0) return;
   const rows = storedRecords.map(({ entity, rootId, data, mergeState }, index) => ({
@@ -137,7 +146,8 @@ export async function writeRecords(
     deletedAt: 'deletedAt' in data ? data.deletedAt : null,
   }));
   const values = { profileId, now, addedBytes, rowCount: rows.length, rows: JSON.stringify(rows) };
-  await upsertRecords(transaction, values);
+  // Conflict handling adds a fifth to the cost of a first upload's insert.
+  await (areAllNew ? insertRecords : upsertRecords)(transaction, values);
 }
 
 export async function deleteEvents(

@@ -13,7 +13,9 @@ export async function saveRecordSet(
 ): Promise<void> {
   const addedBytes = records.addedRecordCount * RECORD_QUOTA_BYTES;
   await deleteEvents(transaction, profileId, records.removedEventIds);
-  await writeRecords(transaction, profileId, [...records.changedRecords], { now, addedBytes });
+  const changedRecords = [...records.changedRecords];
+  const areAllNew = changedRecords.every((record) => records.createdRecords.has(record));
+  await writeRecords(transaction, profileId, changedRecords, { now, addedBytes, areAllNew });
   if (records.releasedMediaIds.length > 0) {
     await purgeUnreferencedMedia(transaction, profileId, { ids: records.releasedMediaIds }, now);
   }
