@@ -9,7 +9,7 @@ import {
   getAccess,
   getAuthorId,
   listProfiles,
-  Refusal,
+  HttpError,
   type MemoryState,
   type RouteHandler,
   type Schemas,
@@ -45,7 +45,7 @@ export const accountRoutes = {
     const account = [...state.accounts].find(
       (item) => normalizeRecoveryCode(item.recoveryCode) === normalizeRecoveryCode(recoveryCode),
     );
-    if (!account) throw new Refusal(401, 'invalid_recovery_code');
+    if (!account) throw new HttpError(401, 'invalid_recovery_code');
     const session = addSession(state, { account, deviceName });
     return createJsonResponse({ ...session, authorId: account.id }, 201);
   },
@@ -70,7 +70,7 @@ export const accountRoutes = {
       [...state.sessionByToken].find(
         ([, item]) => item.id === parameter && item.account === account,
       ) ?? [];
-    if (!revokedToken) throw new Refusal(404, 'not_found');
+    if (!revokedToken) throw new HttpError(404, 'not_found');
     state.sessionByToken.delete(revokedToken);
   },
 
@@ -120,7 +120,7 @@ export const accountRoutes = {
   'DELETE /profiles/{id}'(state, { token, parameter }) {
     const { account } = authenticateOwner(state, token);
     const profile = addProfileIfMissing(state, account, parameter);
-    if (profile.account !== account) throw new Refusal(403, 'forbidden');
+    if (profile.account !== account) throw new HttpError(403, 'forbidden');
     profile.isDeleted = true;
     profile.entries.clear();
     profile.files.clear();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { io } from 'socket.io-client';
 
+import { DAY_MS } from '@/domain/calendarDate';
 import {
   createApi,
   createInvite,
@@ -20,7 +21,6 @@ import { startTestServer } from '../../test/server/startTestServer';
 import { nodeCryptography } from '../../test/support/storageServices';
 import { createMemoryServer } from './createMemoryServer';
 
-const DAY_MS = 86_400_000;
 const QUOTA_BYTES = 100_000;
 const APPLIED = { status: 'applied' };
 const SUPERSEDED = { status: 'superseded' };
@@ -55,7 +55,7 @@ async function startStandIn() {
   };
 }
 
-const describeRefusal = ({ response, error }) => `${response.status} ${error?.error.code}`;
+const describeErrorResponse = ({ response, error }) => `${response.status} ${error?.error.code}`;
 const findRecord = ({ records }, id) => records.find((record) => record.id === id);
 const createJpeg = (size = 16) => new Uint8Array(size).fill(0xff).fill(0xd8, 1, 2);
 const requestPull = ({ api, profileId }, since = '') =>
@@ -84,7 +84,7 @@ describe.each([
   const addEditor = async () => joinProfile(server, (await createInvite(owner)).code);
   const removeMember = (caller, id) =>
     caller.api.DELETE('/members/{id}', { params: { path: { id } } });
-  const recover = (recoveryCode) =>
+  const recoverSession = (recoveryCode) =>
     createApi(server).POST('/sessions/recover', { body: { deviceName: 'Tablet', recoveryCode } });
 
   async function addWord() {
@@ -112,7 +112,7 @@ describe.each([
     });
   }
 
-  async function upload(id, content, sha256 = undefined) {
+  async function uploadMedia(id, content, sha256 = undefined) {
     return owner.api.PUT('/media/{id}', {
       params: {
         path: { id },
@@ -130,13 +130,13 @@ describe.each([
     });
 
     it('refuses an unknown token', async () => {
-      expect(describeRefusal(await createApi(server, 'x').GET('/profiles'))).toBe(
+      expect(describeErrorResponse(await createApi(server, 'x').GET('/profiles'))).toBe(
         '401 unauthorized',
       );
     });
 
     it("lists the account's profiles on a recovered phone", async () => {
-      const { token } = getData(await recover(owner.recoveryCode.toLowerCase()));
+      const { token } = getData(await recoverSession(owner.recoveryCode.toLowerCase()));
       expect(getData(await createApi(server, token).GET('/profiles'))).toEqual({
         authorId: owner.authorId,
         profiles: [{ id: owner.profileId, name: 'Mila', role: 'owner', access: 'active' }],
@@ -145,12 +145,14 @@ describe.each([
 
     it('refuses a replaced recovery code', async () => {
       await owner.api.POST('/account/recovery-code');
-      expect(describeRefusal(await recover(owner.recoveryCode))).toBe('401 invalid_recovery_code');
+      expect(describeErrorResponse(await recoverSession(owner.recoveryCode))).toBe(
+        '401 invalid_recovery_code',
+      );
     });
 
     it("lists the owner's phones without editors", async () => {
       await addEditor();
-      await recover(owner.recoveryCode);
+      await recoverSession(owner.recoveryCode);
       expect(getData(await owner.api.GET('/sessions')).sessions).toMatchObject([
         { deviceName: 'Phone', isCurrent: true },
         { deviceName: 'Tablet', isCurrent: false },
@@ -159,26 +161,26 @@ describe.each([
 
     it('refuses a disconnected phone', async () => {
       await owner.api.DELETE('/sessions/{id}', { params: { path: { id: owner.sessionId } } });
-      expect(describeRefusal(await requestPull(owner))).toBe('401 unauthorized');
+      expect(describeErrorResponse(await requestPull(owner))).toBe('401 unauthorized');
     });
 
     it("refuses an editor after the account's deletion", async () => {
       const editor = await addEditor();
       await owner.api.DELETE('/account');
-      expect(describeRefusal(await requestPull(editor))).toBe('401 unauthorized');
+      expect(describeErrorResponse(await requestPull(editor))).toBe('401 unauthorized');
     });
 
     it("answers 410 after the profile's deletion", async () => {
       const editor = await addEditor();
       await owner.api.DELETE('/profiles/{id}', { params: { path: { id: owner.profileId } } });
-      expect(describeRefusal(await requestPull(editor))).toBe('410 profile_deleted');
+      expect(describeErrorResponse(await requestPull(editor))).toBe('410 profile_deleted');
     });
 
     it('stops sync on a reported lapse and resumes it on renewal', async () => {
       await owner.api.PUT('/subscription', {
         body: { ...createSubscriptionReport(), syncExpiresAt: null },
       });
-      expect(describeRefusal(await requestPull(owner))).toBe('403 subscription_lapsed');
+      expect(describeErrorResponse(await requestPull(owner))).toBe('403 subscription_lapsed');
       await owner.api.PUT('/subscription', { body: createSubscriptionReport() });
       expect((await requestPull(owner)).response.status).toBe(200);
     });
@@ -207,7 +209,7 @@ describe.each([
 
     it('refuses a cursor of another epoch', async () => {
       const { cursor } = await (await createOwner(server)).pull();
-      expect(describeRefusal(await requestPull(owner, cursor))).toBe('409 cursor_invalid');
+      expect(describeErrorResponse(await requestPull(owner, cursor))).toBe('409 cursor_invalid');
     });
 
     it("refuses a push to another account's profile", async () => {
@@ -216,7 +218,7 @@ describe.each([
       const result = await api.POST('/sync/push', {
         body: { profileId: owner.profileId, changes },
       });
-      expect(describeRefusal(result)).toBe('409 profile_conflict');
+      expect(describeErrorResponse(result)).toBe('409 profile_conflict');
     });
 
     it('supersedes an older edit, and answers its repetition alike', async () => {
@@ -282,37 +284,37 @@ describe.each([
     });
 
     it('returns the bytes with their checksum', async () => {
-      const { sha256 } = getData(await upload(id, createJpeg()));
+      const { sha256 } = getData(await uploadMedia(id, createJpeg()));
       const { data, response } = await owner.api.GET('/media/{id}', getOptions());
       expect([...new Uint8Array(data)]).toEqual([...createJpeg()]);
       expect(response.headers.get('x-content-sha256')).toBe(sha256);
     });
 
     it('returns the size on HEAD', async () => {
-      await upload(id, createJpeg(20));
+      await uploadMedia(id, createJpeg(20));
       const { response } = await owner.api.HEAD('/media/{id}', getOptions());
       expect(response.headers.get('content-length')).toBe('20');
     });
 
     it('announces a stored file in the pull', async () => {
-      await upload(id, createJpeg());
+      await uploadMedia(id, createJpeg());
       expect(findRecord(await owner.pull(), id)).toEqual({ entity: 'media', id });
     });
 
     it('answers 404 for a file that has not arrived', async () => {
-      expect(describeRefusal(await owner.api.GET('/media/{id}', getOptions()))).toBe(
+      expect(describeErrorResponse(await owner.api.GET('/media/{id}', getOptions()))).toBe(
         '404 media_not_found',
       );
     });
 
     it('refuses a wrong checksum', async () => {
-      expect(describeRefusal(await upload(id, createJpeg(), '0'.repeat(64)))).toBe(
+      expect(describeErrorResponse(await uploadMedia(id, createJpeg(), '0'.repeat(64)))).toBe(
         '400 checksum_mismatch',
       );
     });
 
     it('refuses a file beyond the quota', async () => {
-      expect(describeRefusal(await upload(id, createJpeg(QUOTA_BYTES + 1)))).toBe(
+      expect(describeErrorResponse(await uploadMedia(id, createJpeg(QUOTA_BYTES + 1)))).toBe(
         '413 storage_full',
       );
     });
@@ -367,7 +369,7 @@ describe.each([
     it('refuses an editor who left', async () => {
       const editor = await addEditor();
       await removeMember(editor, editor.authorId);
-      expect(describeRefusal(await requestPull(editor))).toBe('403 member_removed');
+      expect(describeErrorResponse(await requestPull(editor))).toBe('403 member_removed');
     });
   });
 

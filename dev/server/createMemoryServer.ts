@@ -6,7 +6,7 @@ import {
   authenticate,
   createJsonResponse,
   listProfiles,
-  Refusal,
+  HttpError,
   requireSubscription,
   type MemoryState,
   type RouteHandler,
@@ -64,7 +64,7 @@ async function handleRequest(state: MemoryState, request: Request): Promise<Resp
     if (result instanceof Response) return result;
     return result ? createJsonResponse(result, 200) : new Response(null, { status: 204 });
   }
-  throw new Refusal(404, 'not_found');
+  throw new HttpError(404, 'not_found');
 }
 
 /**
@@ -74,12 +74,12 @@ async function handleRequest(state: MemoryState, request: Request): Promise<Resp
 export function createMemoryServer(options: MemoryServerOptions): MemoryServer {
   const sockets = new Set<SocketHandlers & { token: string }>();
 
-  function getRefusalCode(check: () => void): Schemas['ErrorCode'] | undefined {
+  function getErrorCode(check: () => void): Schemas['ErrorCode'] | undefined {
     try {
       check();
       return undefined;
     } catch (error) {
-      if (error instanceof Refusal) return error.code;
+      if (error instanceof HttpError) return error.code;
       throw error;
     }
   }
@@ -103,7 +103,7 @@ export function createMemoryServer(options: MemoryServerOptions): MemoryServer {
 
   function disconnectRevokedSockets(): void {
     for (const socket of sockets) {
-      if (!getRefusalCode(() => authenticate(state, socket.token))) continue;
+      if (!getErrorCode(() => authenticate(state, socket.token))) continue;
       sockets.delete(socket);
       socket.onDisconnect?.();
     }
@@ -114,7 +114,7 @@ export function createMemoryServer(options: MemoryServerOptions): MemoryServer {
       try {
         return await handleRequest(state, new Request(input, init));
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
+        if (!(error instanceof HttpError)) throw error;
         const { code, message, status } = error;
         return createJsonResponse({ error: { code, message } }, status);
       } finally {
@@ -124,7 +124,7 @@ export function createMemoryServer(options: MemoryServerOptions): MemoryServer {
 
     connectSocket(token, handlers) {
       const socket = { ...handlers, token };
-      const code = getRefusalCode(() =>
+      const code = getErrorCode(() =>
         requireSubscription(state, authenticate(state, token).account),
       );
       if (!code) sockets.add(socket);

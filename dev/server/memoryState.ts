@@ -1,10 +1,9 @@
+import { DAY_MS } from '@/domain/calendarDate';
 import type { Cryptography } from '@/services/crypto/Cryptography';
 import type { components } from '@/sync/apiSchema';
 
 export type Schemas = components['schemas'];
 export type SyncRecord = Schemas['SyncRecord'];
-
-export const DAY_MS = 86_400_000;
 
 export interface Account {
   id: string;
@@ -68,7 +67,7 @@ export interface RouteRequest {
 /** Returns a response, a JSON body for status 200, or nothing for status 204. */
 export type RouteHandler = (state: MemoryState, request: RouteRequest) => unknown;
 
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: Schemas['ErrorCode'],
@@ -93,19 +92,19 @@ export function getAccess(state: MemoryState, { subscription }: Account): 'activ
 }
 
 export function requireSubscription(state: MemoryState, account: Account): void {
-  if (getAccess(state, account) === 'lapsed') throw new Refusal(403, 'subscription_lapsed');
+  if (getAccess(state, account) === 'lapsed') throw new HttpError(403, 'subscription_lapsed');
 }
 
 export function authenticate(state: MemoryState, token: string): Session {
   const session = state.sessionByToken.get(token);
-  if (!session) throw new Refusal(401, 'unauthorized');
-  if (session.membership?.member.status === 'removed') throw new Refusal(403, 'member_removed');
+  if (!session) throw new HttpError(401, 'unauthorized');
+  if (session.membership?.member.status === 'removed') throw new HttpError(403, 'member_removed');
   return session;
 }
 
 export function authenticateOwner(state: MemoryState, token: string): Session {
   const session = authenticate(state, token);
-  if (session.membership) throw new Refusal(403, 'forbidden');
+  if (session.membership) throw new HttpError(403, 'forbidden');
   return session;
 }
 
@@ -117,9 +116,9 @@ export function listProfiles(state: MemoryState, session: Session): Profile[] {
 export function authorizeProfile(state: MemoryState, session: Session, id: string): Profile {
   const profile = listProfiles(state, session).find((candidate) => candidate.id === id);
   if (!profile && (session.membership || state.profiles.has(id)))
-    throw new Refusal(403, 'forbidden');
-  if (!profile) throw new Refusal(404, 'profile_not_found');
-  if (profile.isDeleted) throw new Refusal(410, 'profile_deleted');
+    throw new HttpError(403, 'forbidden');
+  if (!profile) throw new HttpError(404, 'profile_not_found');
+  if (profile.isDeleted) throw new HttpError(410, 'profile_deleted');
   requireSubscription(state, session.account);
   return profile;
 }

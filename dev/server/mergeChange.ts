@@ -58,9 +58,9 @@ function createRecord(profile: Profile, change: Change, writer: Writer): ChangeR
     return createRejection('record_not_found');
   }
   const { entity, recordId, fields } = change;
-  const stated = fields as Partial<Schemas['VersionRecord']>;
-  const word = profile.entries.get(stated.wordId ?? '')?.data;
-  if (stated.wordId && word?.entity !== 'word')
+  const versionFields = fields as Partial<Schemas['VersionRecord']>;
+  const word = profile.entries.get(versionFields.wordId ?? '')?.data;
+  if (versionFields.wordId && word?.entity !== 'word')
     return createRejection(word ? 'word_purged' : 'word_not_found');
   if (entity === 'word' && !writer.canAddWord) return createRejection('word_limit_reached');
 
@@ -72,12 +72,12 @@ function createRecord(profile: Profile, change: Change, writer: Writer): ChangeR
     ...((entity === 'word' || entity === 'version') && { deletedAt: null }),
     ...fields,
     ...(word && {
-      authorId: (writer.isOwner && stated.authorId) || writer.authorId,
-      authorName: (writer.isOwner && stated.authorName) || writer.authorName,
+      authorId: (writer.isOwner && versionFields.authorId) || writer.authorId,
+      authorName: (writer.isOwner && versionFields.authorName) || writer.authorName,
     }),
   } as SyncRecord);
   for (const field of Object.keys(entry.data)) entry.timestampByField[field] = timestamp;
-  if (stated.deletedAt) entry.seenIds = getSeenIds(change);
+  if (versionFields.deletedAt) entry.seenIds = getSeenIds(change);
   return { status: 'applied' };
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/calendarDate';
 import type { operations } from '@/sync/apiSchema';
 
 import {
@@ -6,8 +7,7 @@ import {
   authenticateOwner,
   authorizeProfile,
   createJsonResponse,
-  DAY_MS,
-  Refusal,
+  HttpError,
   requireSubscription,
   writeOwnerRecord,
   writeRecord,
@@ -46,7 +46,7 @@ export const sharingRoutes = {
       },
     };
     const { id, status, inviteExpiresAt } = invite.member;
-    if (status !== 'invited') throw new Refusal(409, 'invite_used');
+    if (status !== 'invited') throw new HttpError(409, 'invite_used');
     state.inviteByCode.set(body.code, invite);
     writeOwnerRecord(profile, body.ownerName);
     updateMember(state, invite, {});
@@ -71,12 +71,12 @@ export const sharingRoutes = {
       invite.profile.isDeleted ||
       !state.accounts.has(invite.profile.account)
     ) {
-      throw new Refusal(404, 'invite_not_found');
+      throw new HttpError(404, 'invite_not_found');
     }
     const { profile, member } = invite;
     if (member.status !== 'accepted' || invite.clientSecret !== clientSecret) {
-      if (member.inviteExpiresAt === null) throw new Refusal(409, 'invite_used');
-      if (state.getTime() >= member.inviteExpiresAt) throw new Refusal(410, 'invite_expired');
+      if (member.inviteExpiresAt === null) throw new HttpError(409, 'invite_used');
+      if (state.getTime() >= member.inviteExpiresAt) throw new HttpError(410, 'invite_expired');
       requireSubscription(state, profile.account);
       invite.clientSecret = clientSecret;
       updateMember(state, invite, { displayName, status: 'accepted', inviteExpiresAt: null });
@@ -91,10 +91,10 @@ export const sharingRoutes = {
 
   'DELETE /members/{id}'(state, { token, parameter }) {
     const { account, membership } = authenticate(state, token);
-    if (membership && membership.member.id !== parameter) throw new Refusal(403, 'forbidden');
+    if (membership && membership.member.id !== parameter) throw new HttpError(403, 'forbidden');
     const invite = [...state.inviteByCode.values()].find(({ member }) => member.id === parameter);
-    if (!invite) throw new Refusal(404, 'not_found');
-    if (invite.profile.account !== account) throw new Refusal(403, 'forbidden');
+    if (!invite) throw new HttpError(404, 'not_found');
+    if (invite.profile.account !== account) throw new HttpError(403, 'forbidden');
     updateMember(state, invite, { status: 'removed', inviteExpiresAt: null });
   },
 } satisfies Record<string, RouteHandler>;

@@ -1,9 +1,10 @@
+import { FREE_WORD_COUNT } from '@/domain/limits';
 import {
   addProfileIfMissing,
   authenticate,
   authorizeProfile,
   getAuthorId,
-  Refusal,
+  HttpError,
   requireSubscription,
   writeOwnerRecord,
   writeRecord,
@@ -16,7 +17,6 @@ import {
 } from './memoryState';
 import { mergeChange } from './mergeChange';
 
-const FREE_WORD_COUNT = 5;
 const PAGE_SIZE = 2000;
 
 function listAccountProfiles(state: MemoryState, { account }: Profile | Session): Profile[] {
@@ -34,7 +34,7 @@ function getRemainingWordCount(state: MemoryState, caller: Session): number | nu
 function parseCursor(profile: Profile, cursor: string | null | undefined): number {
   const [epoch, revision] = (cursor || `${profile.epoch}.0`).split('.');
   if (epoch !== profile.epoch || Number(revision) > profile.revision)
-    throw new Refusal(409, 'cursor_invalid');
+    throw new HttpError(409, 'cursor_invalid');
   return Number(revision);
 }
 
@@ -44,7 +44,7 @@ function authorizeQuery(state: MemoryState, { token, query }: RouteRequest): Pro
 
 function getMedia(state: MemoryState, routeRequest: RouteRequest): Response {
   const file = authorizeQuery(state, routeRequest).files.get(routeRequest.parameter);
-  if (!file) throw new Refusal(404, 'media_not_found');
+  if (!file) throw new HttpError(404, 'media_not_found');
   const headers = {
     'content-length': String(file.content.length),
     'x-content-sha256': file.sha256,
@@ -58,7 +58,7 @@ export const syncRoutes = {
     const push: Schemas['PushRequest'] = await request.json();
     const { account, membership } = caller;
     if (!membership && (state.profiles.get(push.profileId)?.account ?? account) !== account) {
-      throw new Refusal(409, 'profile_conflict');
+      throw new HttpError(409, 'profile_conflict');
     }
     if (!membership && !push.cursor && push.changes.some(({ entity }) => entity === 'profile')) {
       requireSubscription(state, account);
@@ -115,15 +115,15 @@ export const syncRoutes = {
     const content = new Uint8Array(await request.arrayBuffer());
     const sha256 = await state.cryptography.calculateSha256(content);
     if (sha256 !== request.headers.get('x-content-sha256'))
-      throw new Refusal(400, 'checksum_mismatch');
+      throw new HttpError(400, 'checksum_mismatch');
 
     const storedSha256 = profile.files.get(id)?.sha256;
-    if (storedSha256 && storedSha256 !== sha256) throw new Refusal(409, 'media_conflict');
+    if (storedSha256 && storedSha256 !== sha256) throw new HttpError(409, 'media_conflict');
     if (!storedSha256) {
       const storedBytes = listAccountProfiles(state, profile)
         .flatMap(({ files }) => [...files.values()])
         .reduce((sum, file) => sum + file.content.length, 0);
-      if (storedBytes + content.length > state.quotaBytes) throw new Refusal(413, 'storage_full');
+      if (storedBytes + content.length > state.quotaBytes) throw new HttpError(413, 'storage_full');
       profile.files.set(id, { content, sha256 });
       writeRecord(profile, { entity: 'media', id });
       state.emitProfileChanged(profile);

@@ -3,14 +3,15 @@ import { basename } from 'node:path';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { openIndexPage, pickFile, printDictionary, saveSharedFile } from '../support/archive';
+import { openIndexPage, printDictionary } from '../support/archive';
+import { pickFile, saveSharedFile } from '../support/files';
 import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
 
 const TRIM = { startMs: 400, endMs: 1000 };
 
-async function openMilasWords(page: Page) {
+async function openTrimmedWordList(page: Page) {
   await openApp(page);
   await loadSampleFamily(page);
   await runSql(
@@ -21,15 +22,15 @@ async function openMilasWords(page: Page) {
   await pressButton(page, /^Mila/);
 }
 
-async function exportMilasArchive(page: Page) {
-  await openMilasWords(page);
+async function exportSampleArchive(page: Page) {
+  await openTrimmedWordList(page);
   await pressButton(page, 'More');
   await pressButton(page, /^Export an archive/);
   return saveSharedFile(page, 'Save or share');
 }
 
 test('an exported archive restores on a new device', async ({ page, browser }) => {
-  const archivePath = await exportMilasArchive(page);
+  const archivePath = await exportSampleArchive(page);
   const newPage = await browser.newPage();
 
   await openApp(newPage);
@@ -42,7 +43,7 @@ test('an exported archive restores on a new device', async ({ page, browser }) =
 });
 
 test('index.html plays every recording from a file: URL', async ({ page }) => {
-  await openIndexPage(page, await exportMilasArchive(page));
+  await openIndexPage(page, await exportSampleArchive(page));
   await page.context().setOffline(true);
   const links = await page.getByRole('link', { name: /^Play / }).all();
 
@@ -54,7 +55,7 @@ test('index.html plays every recording from a file: URL', async ({ page }) => {
 });
 
 test('index.html plays only the trimmed range', async ({ page }) => {
-  await openIndexPage(page, await exportMilasArchive(page));
+  await openIndexPage(page, await exportSampleArchive(page));
 
   await page.getByRole('link', { name: /^Play pasketti/ }).click();
   const playedRange = await page.waitForFunction(() => {
@@ -69,7 +70,7 @@ test('index.html plays only the trimmed range', async ({ page }) => {
 });
 
 test('index.html finds a word by an earlier form', async ({ page }) => {
-  await openIndexPage(page, await exportMilasArchive(page));
+  await openIndexPage(page, await exportSampleArchive(page));
 
   await page.getByRole('searchbox', { name: 'Search words' }).fill('GETTY');
 
@@ -77,7 +78,7 @@ test('index.html finds a word by an earlier form', async ({ page }) => {
 });
 
 test('a shared recording decodes to its trimmed length', async ({ page }) => {
-  await openMilasWords(page);
+  await openTrimmedWordList(page);
   await pressButton(page, /^pasketti/);
   await pressButton(page, 'Share recording');
 
@@ -93,7 +94,7 @@ test('a shared recording decodes to its trimmed length', async ({ page }) => {
 });
 
 test('the dictionary prints as a cover and pages of words', async ({ page }) => {
-  await openMilasWords(page);
+  await openTrimmedWordList(page);
   await pressButton(page, 'More');
   await pressButton(page, /^Print a dictionary/);
 

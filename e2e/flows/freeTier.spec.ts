@@ -2,19 +2,16 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { loadSampleFamily } from '../support/journal';
 import { openApp } from '../support/openApp';
-import { getButton, recordTake } from '../support/recording';
+import { getButton, pressButton } from '../support/pressButton';
+import { recordTake } from '../support/recording';
+import { saveWord } from '../support/wordForms';
+import { createChild } from '../support/wordList';
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
 const getDeliveredNotifications = (page: Page) =>
   page.evaluate(async () => (await devControls.notifications.getState()).delivered);
 const setTime = (page: Page, time: string) =>
   page.evaluate((text) => devControls.clock.setTime(new Date(text).getTime()), time);
-
-async function saveWord(page: Page, childForm: string, correctWord: string) {
-  await page.getByLabel('How Mila says it').fill(childForm);
-  await page.getByLabel('The real word').fill(correctWord);
-  await getButton(page, 'Save').click();
-}
 
 test('a whole free-tier flow requests nothing but the app’s own files', async ({
   page,
@@ -29,18 +26,15 @@ test('a whole free-tier flow requests nothing but the app’s own files', async 
 
   await openApp(page);
   await setTime(page, '2027-01-11T12:00');
-  await getButton(page, 'Create').click();
-  await page.getByLabel('Name', { exact: true }).fill('Mila');
-  await getButton(page, 'Save').click();
-  await getButton(page, /^Mila/).click();
+  await createChild(page);
 
   await test.step('save five words, the first with a recording', async () => {
     await recordTake(page, 'Record');
-    await getButton(page, 'Keep').click();
+    await pressButton(page, 'Keep');
     await saveWord(page, 'nana', 'banana');
     await expect(getButton(page, /^nana, banana/)).toBeVisible();
     for (const word of ['cat', 'dog', 'milk', 'moon']) {
-      await getButton(page, 'Add word').click();
+      await pressButton(page, 'Add word');
       await saveWord(page, word, word);
       await expect(getButton(page, new RegExp(`^${word}, ${word}`))).toBeVisible();
     }
@@ -48,7 +42,7 @@ test('a whole free-tier flow requests nothing but the app’s own files', async 
 
   await test.step('a recording made at the limit survives the Paywall', async () => {
     await recordTake(page, 'Record');
-    await getButton(page, 'Keep').click();
+    await pressButton(page, 'Keep');
     await saveWord(page, 'lellow', 'yellow');
     await expect(page.getByRole('heading', { name: 'Keep every word' })).toBeVisible();
     await openApp(page);
@@ -56,7 +50,7 @@ test('a whole free-tier flow requests nothing but the app’s own files', async 
   });
 
   await test.step('a year later one reminder arrives, and its tap opens Memories', async () => {
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await getTab(page, 'Settings').click();
     await page.getByRole('switch', { name: 'Reminder' }).click();
     await expect
@@ -67,7 +61,7 @@ test('a whole free-tier flow requests nothing but the app’s own files', async 
       { body: 'Mila said “nana” for “banana”.' },
     ]);
     await page.evaluate(() => devControls.notifications.tapNotification('memory-2028-01-11'));
-    await getButton(page, 'Play nana').click();
+    await pressButton(page, 'Play nana');
     await expect(getButton(page, 'Pause nana')).toBeVisible();
   });
 
@@ -79,26 +73,26 @@ test('a purchase over the form saves the word and survives a reload', async ({ p
   const { profileIds } = await loadSampleFamily(page);
   await openApp(page, `/profiles/${profileIds.Mila}`);
   await recordTake(page, 'Record');
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Keep');
   await saveWord(page, 'bisgetti', 'biscuit');
 
-  await getButton(page, /^Buy Unlimited words/).click();
+  await pressButton(page, /^Buy Unlimited words/);
 
   await expect(getButton(page, 'Play bisgetti')).toBeVisible();
   await expect(page).toHaveURL(`/profiles/${profileIds.Mila}`);
   await page.reload();
-  await getButton(page, 'Add word').click();
+  await pressButton(page, 'Add word');
   await expect(page.getByRole('heading', { name: 'New word' })).toBeVisible();
 });
 
 test('a purchase continues to the form that was asked for', async ({ page }) => {
   await openApp(page);
   await loadSampleFamily(page);
-  await getButton(page, 'Add profile').click();
+  await pressButton(page, 'Add profile');
 
-  await getButton(page, /^Buy Extra profiles/).click();
+  await pressButton(page, /^Buy Extra profiles/);
 
   await expect(page.getByLabel('Name', { exact: true })).toBeVisible();
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await expect(page).toHaveURL('/');
 });

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
-import { getButton } from '../support/recording';
+import { getButton, pressButton } from '../support/pressButton';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, '/memories');
@@ -19,7 +19,7 @@ test('Then and now plays both versions and ends', async ({ page }) => {
     };
   });
 
-  await getButton(page, 'Then and now, banana').click();
+  await pressButton(page, 'Then and now, banana');
   await expect(getButton(page, 'Pause nana')).toBeVisible();
   await expect(getButton(page, 'Then and now, banana')).toBeVisible();
 

@@ -3,6 +3,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { loadSampleFamily } from '../support/journal';
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
+import { openSampleWordList } from '../support/wordList';
 
 async function swipeDown(page: Page, handle: Locator) {
   // `hover` waits until the sheet has stopped moving.
@@ -38,9 +39,7 @@ test('a later launch opens the last child’s words above the Children tab', asy
 });
 
 test('the search field keeps its focus while the results change', async ({ page }) => {
-  await openApp(page);
-  await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  await openSampleWordList(page);
   await page.getByRole('searchbox').pressSequentially('spaghettio');
   await expect(page.getByText('No words found')).toBeVisible();
   await page.keyboard.press('Backspace');
@@ -50,18 +49,14 @@ test('the search field keeps its focus while the results change', async ({ page 
 
 test('Play all scrolls to a word that is below the screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openApp(page);
-  await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  await openSampleWordList(page);
   await pressButton(page, 'Play all');
 
   await expect(page.getByRole('slider', { name: /lellow/ })).toBeInViewport({ timeout: 30_000 });
 });
 
 test('the last row’s player opens in view', async ({ page }) => {
-  await openApp(page);
-  await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  await openSampleWordList(page);
   await page.getByRole('button', { name: 'Play lellow' }).hover();
   await page.mouse.wheel(0, 2000);
   await pressButton(page, 'Play mama');

@@ -1,44 +1,35 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { failDatabaseWrites } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { getButton, pressButton } from '../support/pressButton';
 import {
   attachFixture,
   dragSlider,
-  getButton,
   measurePlayback,
+  MIN_SPEECH_PEAK,
   recordTake,
   waitForTakeDuration,
 } from '../support/recording';
+import { saveWord } from '../support/wordForms';
+import { createChild } from '../support/wordList';
 
-const MIN_SPEECH_PEAK = 0.05;
-
-async function createChild(page: Page) {
+test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'Create').click();
-  await page.getByLabel('Name', { exact: true }).fill('Mila');
-  await getButton(page, 'Save').click();
-  await getButton(page, /^Mila/).click();
-}
-
-async function saveWord(page: Page) {
-  await page.getByLabel('How Mila says it').fill('pasketti');
-  await page.getByLabel('The real word').fill('spaghetti');
-  await getButton(page, 'Save').click();
-}
+  await createChild(page);
+});
 
 test('two recorded versions of a word both play after a reload', async ({ page }) => {
-  await createChild(page);
   await recordTake(page, 'Record');
-  await getButton(page, 'Keep').click();
-  await saveWord(page);
+  await pressButton(page, 'Keep');
+  await saveWord(page, 'pasketti', 'spaghetti');
 
-  await getButton(page, /^pasketti, spaghetti/).click();
-  await getButton(page, 'New version').click();
+  await pressButton(page, /^pasketti, spaghetti/);
+  await pressButton(page, 'New version');
   await recordTake(page, 'Record how it sounds', 3);
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Keep');
   await page.getByLabel('How Mila says it').fill('sketti');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, /^Play sketti from/)).toBeVisible();
 
   await page.reload();
@@ -57,8 +48,7 @@ test('acceptance 5: a recording stops by itself at 60 s and plays back at about 
   page,
 }) => {
   test.slow();
-  await createChild(page);
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
   await expect(page.getByText(/That’s a full minute/)).toBeVisible({ timeout: 90_000 });
 
   const output = await measurePlayback(page, 'Play the new recording');
@@ -67,8 +57,7 @@ test('acceptance 5: a recording stops by itself at 60 s and plays back at about 
 });
 
 test('a swipe-down ends the take, which is still there after a reload', async ({ page }) => {
-  await createChild(page);
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
   await waitForTakeDuration(page, 2);
   await page.getByRole('heading', { name: 'Listening to Mila' }).hover();
   await page.mouse.down();
@@ -77,23 +66,22 @@ test('a swipe-down ends the take, which is still there after a reload', async ({
   await expect(getButton(page, '1 recording to name')).toBeVisible();
 
   await page.reload();
-  await getButton(page, '1 recording to name').click();
+  await pressButton(page, '1 recording to name');
   const output = await measurePlayback(page, /^Play the recording/);
   expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
 });
 
 test('a take that could not be saved is a draft after the next launch', async ({ page }) => {
-  await createChild(page);
   await expect(getButton(page, 'Record')).toBeVisible();
   const wordListUrl = page.url();
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
   await waitForTakeDuration(page, 2);
   await failDatabaseWrites(page);
-  await getButton(page, 'Stop recording').click();
+  await pressButton(page, 'Stop recording');
   await expect(page.getByText('Not saved yet')).toBeVisible();
 
   await page.goto(wordListUrl);
-  await getButton(page, '1 recording to name').click();
+  await pressButton(page, '1 recording to name');
   const output = await measurePlayback(page, /^Play the recording/);
   expect(output.peak).toBeGreaterThan(MIN_SPEECH_PEAK);
   const storedSeconds = Number(await page.getByRole('slider').getAttribute('aria-valuemax'));
@@ -101,11 +89,10 @@ test('a take that could not be saved is a draft after the next launch', async ({
 });
 
 test('an attached file plays only between the dragged trim handles', async ({ page }) => {
-  await createChild(page);
-  await getButton(page, 'Add word').click();
+  await pressButton(page, 'Add word');
   await attachFixture(page, 'silence-60s.m4a');
-  await getButton(page, 'Recording options').click();
-  await getButton(page, 'Trim').click();
+  await pressButton(page, 'Recording options');
+  await pressButton(page, 'Trim');
   await dragSlider(page, 'Start', 140);
   await dragSlider(page, 'End', -150);
   const readSeconds = async (name: string) =>
@@ -114,8 +101,8 @@ test('an attached file plays only between the dragged trim handles', async ({ pa
   const endSeconds = await readSeconds('End');
   expect(startSeconds).toBeGreaterThan(20);
   expect(endSeconds).toBeLessThan(40);
-  await getButton(page, 'Done').click();
-  await saveWord(page);
+  await pressButton(page, 'Done');
+  await saveWord(page, 'pasketti', 'spaghetti');
 
   const output = await measurePlayback(page, 'Play pasketti');
   expect(output.startSeconds).toBeCloseTo(startSeconds, 1);
@@ -124,7 +111,6 @@ test('an attached file plays only between the dragged trim handles', async ({ pa
 });
 
 test('dragging the waveform moves the start of playback', async ({ page }) => {
-  await createChild(page);
   await recordTake(page, 'Record', 4);
   await dragSlider(page, /^Position in/, 80);
   const output = await measurePlayback(page, 'Play the new recording');

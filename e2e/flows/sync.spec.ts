@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pickFile } from '../support/files';
 import { loadSampleFamily } from '../support/journal';
-import { pressButton } from '../support/pressButton';
-import { getButton, measurePlayback, recordTake } from '../support/recording';
+import { getButton, pressButton } from '../support/pressButton';
+import { measurePlayback, MIN_SPEECH_PEAK, recordTake } from '../support/recording';
 import {
   enterRecoveryCode,
   goOffline,
@@ -12,28 +13,19 @@ import {
   saveRecoveryCode,
   test,
 } from '../support/syncFixtures';
+import { fillWord } from '../support/wordForms';
+import { createChild } from '../support/wordList';
 
-const MIN_SPEECH_PEAK = 0.05;
 const LIVE_UPDATE_TIMEOUT_MS = 30_000;
-
-async function createChild(page: Page) {
-  await pressButton(page, 'Create');
-  await page.getByLabel('Name', { exact: true }).fill('Mila');
-  await pressButton(page, 'Save');
-  await pressButton(page, /^Mila/);
-}
 
 async function recordWord(page: Page) {
   await recordTake(page, 'Record');
   await pressButton(page, 'Keep');
-  await page.getByLabel('How Mila says it').fill('pasketti');
-  await page.getByLabel('The real word').fill('spaghetti');
+  await fillWord(page, 'pasketti', 'spaghetti');
 }
 
 async function attachPhoto(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photo');
-  await (await fileChooser).setFiles('dev/sampleFamily/spaghetti.jpg');
+  await pickFile(page, 'Choose photo', 'dev/sampleFamily/spaghetti.jpg');
   await expect(getButton(page, /^Remove photo/)).toBeVisible();
 }
 

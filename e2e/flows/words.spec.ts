@@ -2,19 +2,16 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
-import { choosePhoto, fillWord, keepTake, openCamera } from '../support/wordForms';
+import { choosePhoto, keepTake, openCamera, saveWord } from '../support/wordForms';
+import { createChild } from '../support/wordList';
 
 async function openNewWordForm(page: Page) {
-  await pressButton(page, 'Create');
-  await page.getByLabel('Name').fill('Mila');
-  await pressButton(page, 'Save');
-  await pressButton(page, /^Mila/);
+  await createChild(page);
   await pressButton(page, 'Add word');
 }
 
-async function saveWord(page: Page) {
-  await fillWord(page, 'nana', 'banana');
-  await pressButton(page, 'Save');
+async function saveTestWord(page: Page) {
+  await saveWord(page, 'nana', 'banana');
   await expect(page.getByText('Word saved')).toBeVisible();
 }
 
@@ -65,7 +62,7 @@ test('acceptance 10: offline, a child and a word with audio and a photo are save
   await pressButton(page, 'Record how it sounds');
   await keepTake(page);
   await takePhoto(page);
-  await saveWord(page);
+  await saveTestWord(page);
 
   await pressButton(page, /^nana/);
   await pressButton(page, 'View photo');
@@ -81,7 +78,7 @@ test('a camera photo is stored as a JPEG of at most 1600 px', async ({ page }) =
   await openApp(page);
   await openNewWordForm(page);
   await takePhoto(page);
-  await saveWord(page);
+  await saveTestWord(page);
 
   const photos = await listStoredPhotos(page);
   expect(photos).toMatchObject([{ isJpeg: true }]);
@@ -100,7 +97,7 @@ for (const [width, height, expectedSize] of [
     await openNewWordForm(page);
     await choosePhoto(page, await createPng(page, width, height));
     await expect(page.getByRole('img', { name: 'Photo', exact: true })).toBeVisible();
-    await saveWord(page);
+    await saveTestWord(page);
 
     expect(await listStoredPhotos(page)).toEqual([{ ...expectedSize, isJpeg: true }]);
   });

@@ -1,10 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openIndexPage, pickFile, printDictionary, saveSharedFile } from '../support/archive';
+import { openIndexPage, printDictionary } from '../support/archive';
 import { captureScreen } from '../support/captureScreen';
+import { pickFile, saveSharedFile } from '../support/files';
 import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
+import { openSampleWordList } from '../support/wordList';
 
 const ARCHIVE_PATH = 'test/fixtures/archives/format-1.zip';
 
@@ -123,9 +125,7 @@ test('import progress without a child', async ({ page }) => {
 });
 
 test('sharing a recording', async ({ page }) => {
-  await openApp(page);
-  await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  await openSampleWordList(page);
   await pressButton(page, /^pasketti/);
   await pressButton(page, 'Share recording');
   await captureScreen(page, 'archive-share-recording');

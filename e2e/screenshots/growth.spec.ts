@@ -1,14 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
-import { openApp } from '../support/openApp';
+import { breakJournalReads, runSql } from '../support/journal';
 import { pressButton } from '../support/pressButton';
+import { openSampleWordList } from '../support/wordList';
 
 async function openMenu(page: Page) {
-  await openApp(page);
-  await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  await openSampleWordList(page);
   await pressButton(page, 'More');
 }
 

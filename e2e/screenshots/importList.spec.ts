@@ -1,14 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { pickFile } from '../support/files';
 import { failDatabaseWrites, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
-import { pressButton } from '../support/pressButton';
+import { getButton, pressButton } from '../support/pressButton';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/word-lists';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Opens the screen for a child without words or a birth date, on the free tier. */
 async function openImportScreen(page: Page, name = 'Mila') {
@@ -22,11 +20,9 @@ async function openImportScreen(page: Page, name = 'Mila') {
 }
 
 async function chooseFile(page: Page, file: string | { name: string; text: string }) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose a file/);
-  await (
-    await fileChooser
-  ).setFiles(
+  await pickFile(
+    page,
+    /^Choose a file/,
     typeof file === 'string'
       ? `${FIXTURE_DIRECTORY}/${file}`
       : { name: file.name, mimeType: 'text/csv', buffer: Buffer.from(file.text) },
@@ -113,7 +109,7 @@ test('a long list', async ({ page }) => {
   await expect(getButton(page, 'Import 5,000 words')).toBeEnabled();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
 
-  // Holds the progress screen by delaying the result until the picture is taken.
+  // Holds the progress screen by delaying the result until the screenshot is taken.
   const release = await page.evaluateHandle(() => {
     const { database } = devControls.application.journal;
     const { write } = database;

@@ -14,7 +14,7 @@ test('full, playing and with long texts', async ({ page }) => {
   await openSampleMemories(page);
   await captureScreen(page, 'memories-full');
 
-  // The recordings would end before the pictures are taken.
+  // The recordings would end before the screenshots are taken.
   await page.evaluate(() => {
     const { player } = devControls.application.services;
     player.getStatus = () => ({ isPlaying: true, positionMs: 500, outcome: null });

@@ -1,10 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { DAY_MS } from '@/domain/calendarDate';
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const openRow = (page: Page, label: string) =>
   page.getByRole('button', { name: new RegExp(`^${label}`) }).click();

@@ -90,11 +90,11 @@ test('joining from a link', async ({ openPhone, server }) => {
   await pressButton(member, 'Join');
   await expect(member.getByRole('heading', { name: 'Mila' })).toBeVisible();
 
-  const latecomer = await openPhone(`/join/${usedCode}`);
-  await joinAs(latecomer, 'Grandpa');
-  await captureWhenShown(latecomer, 'This invite has been used', 'join-used');
+  const secondInvitee = await openPhone(`/join/${usedCode}`);
+  await joinAs(secondInvitee, 'Grandpa');
+  await captureWhenShown(secondInvitee, 'This invite has been used', 'join-used');
   await server.advanceClock(INVITE_LIFETIME_MS);
-  await openApp(latecomer, `/join/${expiredCode}`);
-  await pressButton(latecomer, 'Join');
-  await captureWhenShown(latecomer, 'This invite has expired', 'join-expired');
+  await openApp(secondInvitee, `/join/${expiredCode}`);
+  await pressButton(secondInvitee, 'Join');
+  await captureWhenShown(secondInvitee, 'This invite has expired', 'join-expired');
 });

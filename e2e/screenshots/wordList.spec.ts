@@ -4,11 +4,10 @@ import { captureScreen } from '../support/captureScreen';
 import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
+import { openSampleWordList } from '../support/wordList';
 
 async function openWordList(page: Page) {
-  await openApp(page);
-  const family = await loadSampleFamily(page);
-  await pressButton(page, /^Mila/);
+  const family = await openSampleWordList(page);
   await expect(page.getByRole('button', { name: 'Play hippo-pommus' })).toBeVisible();
   return family;
 }

@@ -2,26 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test, type Page } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
-import {
-  breakJournalReads,
-  failDatabaseWrites,
-  loadSampleFamily,
-  runSql,
-} from '../support/journal';
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { breakJournalReads, failDatabaseWrites, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
 import { pressButton } from '../support/pressButton';
 import { choosePhoto, fillWord, keepTake, openCamera } from '../support/wordForms';
+import { openSampleWordList } from '../support/wordList';
 
 const SAMPLE_PHOTO = readFileSync('dev/sampleFamily/spaghetti.jpg');
 
-async function openWordList(page: Page) {
-  await openApp(page);
-  const family = await loadSampleFamily(page);
-  await page.evaluate(() => devControls.billing.grantProducts('unlimitedWords'));
-  await pressButton(page, /^Mila/);
-  return family;
-}
+const openWordList = (page: Page) => openSampleWordList(page, { hasUnlimitedWords: true });
 
 async function openNewWordForm(page: Page) {
   await openWordList(page);
@@ -33,11 +23,6 @@ async function openSpaghetti(page: Page) {
   await pressButton(page, /^pasketti/);
   await expect(page.getByRole('heading', { name: '3 versions' })).toBeVisible();
   return wordIds.spaghetti;
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('adding a word', async ({ page }) => {

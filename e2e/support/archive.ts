@@ -5,19 +5,6 @@ import { test, type Page } from '@playwright/test';
 
 import { pressButton } from './pressButton';
 
-/** Presses the button that opens the share sheet, and returns the shared file's path. */
-export async function saveSharedFile(page: Page, name: string | RegExp) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
-  const path = test.info().outputPath(download.suggestedFilename());
-  await download.saveAs(path);
-  return path;
-}
-
-export async function pickFile(page: Page, name: string | RegExp, path: string) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, name)]);
-  await chooser.setFiles(path);
-}
-
 /** Unpacks the archive and opens its index.html from a file: URL. */
 export async function openIndexPage(page: Page, archivePath: string) {
   const directory = test.info().outputPath('unpacked');

@@ -9,7 +9,7 @@ const EXTRA_VIEWPORTS = {
 };
 const LARGE_TEXT_SCALE = 1.6;
 
-/** Saves the page once two consecutive pictures match, or after a few tries if it keeps moving. */
+/** Saves the page once two consecutive screenshots match, or after a few tries if it keeps moving. */
 async function saveScreenshot(page: Page, variant: string, name: string) {
   const options = { path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`, caret: 'hide' } as const;
   let previousImage = await page.screenshot(options);
@@ -71,5 +71,11 @@ export async function captureScreen(page: Page, name: string) {
 
 export async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Like `captureWhenShown`, but `text` may be a substring and may occur more than once. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
 }

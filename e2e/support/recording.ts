@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { pickFile } from './files';
+import { getButton, pressButton } from './pressButton';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+/** The least output peak that shows that the fake microphone's speech was played. */
+export const MIN_SPEECH_PEAK = 0.05;
 
 export async function waitForTakeDuration(page: Page, secondCount: number) {
   // The timer reads `0:07.4`.
@@ -15,14 +17,12 @@ export async function waitForTakeDuration(page: Page, secondCount: number) {
 export async function recordTake(page: Page, buttonName: string, secondCount = 2) {
   await getButton(page, buttonName).last().click();
   await waitForTakeDuration(page, secondCount);
-  await getButton(page, 'Stop recording').click();
+  await pressButton(page, 'Stop recording');
   await expect(getButton(page, 'Keep')).toBeVisible();
 }
 
 export async function attachFixture(page: Page, fileName: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Attach a recording').click();
-  await (await fileChooser).setFiles(`test/fixtures/audio/${fileName}`);
+  await pickFile(page, 'Attach a recording', `test/fixtures/audio/${fileName}`);
 }
 
 export async function dragSlider(page: Page, name: string | RegExp, distance: number) {
@@ -69,6 +69,6 @@ export async function measurePlayback(page: Page, buttonName: string | RegExp) {
       };
     }),
   }));
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   return measurement.evaluate(({ output }) => output);
 }

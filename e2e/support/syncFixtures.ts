@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { startTestServer, type TestServer } from '../../test/server/startTestServer';
+import { saveSharedFile } from './files';
 import { openApp } from './openApp';
 import { pressButton } from './pressButton';
 
@@ -52,9 +53,7 @@ export function syncNow(page: Page) {
 
 /** Presses the button that opens the share sheet, and returns the text that it was given. */
 export async function readSharedText(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await pressButton(page, buttonName);
-  return readFile(await (await download).path(), 'utf8');
+  return readFile(await saveSharedFile(page, buttonName), 'utf8');
 }
 
 /** Waits for the sheet that opens when sync starts, and returns the text that it saves. */

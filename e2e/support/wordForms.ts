@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pickFile } from './files';
 import { pressButton } from './pressButton';
 
 export async function fillWord(page: Page, childForm: string, correctWord: string) {
@@ -7,10 +8,13 @@ export async function fillWord(page: Page, childForm: string, correctWord: strin
   await page.getByLabel('The real word').fill(correctWord);
 }
 
+export async function saveWord(page: Page, childForm: string, correctWord: string) {
+  await fillWord(page, childForm, correctWord);
+  await pressButton(page, 'Save');
+}
+
 export async function choosePhoto(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photo');
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await pickFile(page, 'Choose photo', { name: 'photo.png', mimeType: 'image/png', buffer });
 }
 
 /** The browser's camera reports that it is ready before its first frame arrives. */

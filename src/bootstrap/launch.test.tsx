@@ -5,7 +5,8 @@ import { darkColors } from '@/theme/colors';
 
 import { addTestProfile } from '../../test/support/journal';
 import { renderApp } from '../../test/support/renderApp';
-import { failStatements, pressButton, seedServices } from '../../test/support/screenTests';
+import { advanceTime, findHeading, pressButton } from '../../test/support/screenTests';
+import { failStatements, seedServices } from '../../test/support/seededDevices';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
@@ -26,13 +27,13 @@ describe('first screen', () => {
     });
     renderApp({ services });
     await pressButton(/^Otto/);
-    await screen.findByRole('heading', { name: 'Otto' });
+    await findHeading('Otto');
     screen.unmount();
 
     renderApp({ services });
-    expect(await screen.findByRole('heading', { name: 'Otto' })).toBeVisible();
+    expect(await findHeading('Otto')).toBeVisible();
     await pressButton('Back');
-    expect(await screen.findByRole('heading', { name: 'Children' })).toBeVisible();
+    expect(await findHeading('Children')).toBeVisible();
   });
 
   test('the splash screen stays until the word list is the current route', async () => {
@@ -72,14 +73,14 @@ describe('first screen', () => {
     expect(screen).toHavePathname('/profiles/new');
 
     await pressButton('Close');
-    expect(await screen.findByRole('heading', { name: 'Children' })).toBeVisible();
+    expect(await findHeading('Children')).toBeVisible();
   });
 
   test('an unknown link leads back to the journal', async () => {
     renderApp({ initialUrl: '/unknown' });
     await pressButton('Open your journal');
 
-    expect(await screen.findByRole('heading', { name: 'Add your first child' })).toBeVisible();
+    expect(await findHeading('Add your first child')).toBeVisible();
   });
 });
 
@@ -88,7 +89,7 @@ describe('failures', () => {
     const { services } = await seedServices(addTestProfile);
     const stopFailing = failStatements(services, /user_version/);
     renderApp({ services });
-    expect(await screen.findByRole('heading', { name: 'Your journal won’t open' })).toBeVisible();
+    expect(await findHeading('Your journal won’t open')).toBeVisible();
     expect(SplashScreen.hide).toHaveBeenCalled();
 
     stopFailing();
@@ -102,7 +103,7 @@ describe('failures', () => {
     await connection.execute('PRAGMA user_version = 999');
     renderApp({ services });
 
-    expect(await screen.findByRole('heading', { name: 'Lellow needs an update' })).toBeVisible();
+    expect(await findHeading('Lellow needs an update')).toBeVisible();
     expect(await connection.query('select name from profiles', [])).toEqual([['Mila']]);
   });
 
@@ -112,7 +113,7 @@ describe('failures', () => {
     const connection = await services.openDatabase();
     await connection.execute("update profiles set color = 'unknown'");
     renderApp({ services });
-    await screen.findByRole('heading', { name: 'Something went wrong' });
+    await findHeading('Something went wrong');
     await act(() => jest.runOnlyPendingTimersAsync());
 
     await connection.execute("update profiles set color = 'teal'");
@@ -148,7 +149,7 @@ describe('today', () => {
   test('ages change at midnight', async () => {
     const { clock } = await renderDayBeforeBirthday();
     clock.advance(60_000);
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
 
     expect(screen.getByText(/^2 years/)).toBeVisible();
   });

@@ -5,7 +5,7 @@ import { updateProfile } from '@/storage/profiles';
 import { addTestWord } from '../../test/support/journal';
 import { renderApp } from '../../test/support/renderApp';
 import { pressButton } from '../../test/support/screenTests';
-import { createDeviceWithChild } from '../../test/support/wordScreens';
+import { createDeviceWithChild } from '../../test/support/seededDevices';
 
 test.each([
   ['inside the bounds', '2026-01-01', '2027-01-11T12:00', ['2026-01-01', '2027-01-11']],

@@ -1,6 +1,6 @@
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
-import { createTestAppLifecycle } from './deviceServices';
+import { createTestAppLifecycle } from './appLifecycle';
 import { createTestStorageServices } from './storageServices';
 
 /** What billing and reminders need. Unlike `createTestServices`, it loads no React Native. */

@@ -1,38 +1,34 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import type { Journal } from '@/storage/Journal';
+export const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name, disabled: false });
 
-import { createTestServices } from './createTestServices';
-import { openTestJournal } from './journal';
+export const findHeading = (name: string) => screen.findByRole('heading', { name });
 
-/** Returns services whose journal `seed` has filled, with `seed`'s result. */
-export async function seedServices<Result>(seed: (journal: Journal) => Promise<Result>) {
-  const services = createTestServices();
-  const journal = await openTestJournal(services);
-  return { services, journal, seeded: await seed(journal) };
-}
-
+/** Also applies the updates that the handler makes after an awaited call. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await findButton(name);
+  await act(async () => void fireEvent.press(button));
 }
 
-/** Makes each statement that matches `pattern` fail, until the returned function is called. */
-export function failStatements(
-  services: ReturnType<typeof createTestServices>,
-  pattern: RegExp,
-  message = 'disk I/O error',
-) {
-  const { openDatabase } = services;
-  let isFailing = true;
-  services.openDatabase = async () => {
-    const connection = await openDatabase();
-    return {
-      ...connection,
-      query: (statement, parameters) =>
-        isFailing && pattern.test(statement)
-          ? Promise.reject(new Error(message))
-          : connection.query(statement, parameters),
-    };
-  };
-  return () => void (isFailing = false);
+export async function pressControl(role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
+
+export async function enterText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Adjusts a slider as a screen reader does. */
+export async function adjustSlider(name: string | RegExp, actionName: 'increment' | 'decrement') {
+  const slider = await screen.findByRole('adjustable', { name });
+  act(() => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
+export const navigateTo = (url: string) => act(async () => router.navigate(url));
+
+/** Moves the fake timers, which also drive the test recorder and the playback poll. */
+export const advanceTime = (durationMs: number) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));

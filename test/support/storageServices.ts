@@ -14,7 +14,7 @@ export interface TestClock extends Clock {
 }
 
 /** A clock that moves only when a test moves it. A string without an offset is local time. */
-export function createTestClock(initialTime: number | string = '2027-01-11T12:00'): TestClock {
+function createTestClock(initialTime: number | string = '2027-01-11T12:00'): TestClock {
   let currentTime = new Date(initialTime).getTime();
   return {
     getTime: () => currentTime,

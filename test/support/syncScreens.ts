@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { createMemoryServer, type MemoryServerOptions } from '../../dev/server/createMemoryServer';
 import { createMemoryEndpoint } from '../sync/endpoints';
@@ -12,12 +12,6 @@ import { nodeCryptography } from './storageServices';
 
 const otherDevices: TestDevice[] = [];
 afterEach(() => Promise.all(otherDevices.splice(0).map((device) => device.sync.stop())));
-
-/** For a button whose handler updates the screen after an awaited call. */
-export async function pressAsyncButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** The stand-in server with the services of the phone that a test renders. They share a clock. */
 export function createSyncSetup(options: Partial<MemoryServerOptions> = {}) {

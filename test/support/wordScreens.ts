@@ -1,26 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import type { ProfileInput } from '@/domain/inputSchemas';
 import { getMediaPath } from '@/domain/media';
 import type { Journal } from '@/storage/Journal';
 import { getWordDetails, listWords } from '@/storage/wordQueries';
 
-import { addTestProfile } from './journal';
-import { pressButton, seedServices } from './screenTests';
-
-/** A device with one child. `journal` is a second connection, for setting up and inspecting. */
-export async function createDeviceWithChild(profile: Partial<ProfileInput> = {}) {
-  const { seeded, ...device } = await seedServices((journal) => addTestProfile(journal, profile));
-  return { ...device, profileId: seeded };
-}
+import { enterText, pressButton, pressControl } from './screenTests';
 
 export async function openHistoryTab() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
-}
-
-export async function enterText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await pressControl('tab', 'History');
 }
 
 export async function enterWord(childForm: string, correctWord: string) {

@@ -1,16 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
 import { addTestRecording, addTestWord } from '../../../test/support/journal';
-import {
-  advanceTime,
-  findButton,
-  pressButton,
-  setUpChild,
-} from '../../../test/support/recordingScreens';
+import { advanceTime, findButton, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
 import * as playButtonModule from './PlayButton';
 
 async function openWordList() {
-  const child = await setUpChild();
+  const child = await createDeviceWithChild();
   const { journal, profileId } = child;
   for (const childForm of ['guck', 'lellow']) {
     const audio = await addTestRecording(journal);

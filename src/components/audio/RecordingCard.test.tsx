@@ -3,22 +3,18 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { listWords } from '@/storage/wordQueries';
 
 import { readAudioFixture } from '../../../test/support/audioFixtures';
-import {
-  findButton,
-  pressButton,
-  recordTake,
-  setUpChild,
-  startTake,
-} from '../../../test/support/recordingScreens';
+import { recordTake, startTake } from '../../../test/support/recordingScreens';
+import { findButton, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { enterWord } from '../../../test/support/wordScreens';
 
 const RECORD_LABEL = 'Record how it sounds';
 
 async function setUpForm() {
-  const child = await setUpChild();
+  const child = await createDeviceWithChild();
   const { journal, profileId } = child;
   async function saveWord() {
-    fireEvent.changeText(await screen.findByLabelText('How Mila says it'), 'lellow');
-    fireEvent.changeText(screen.getByLabelText('The real word'), 'yellow');
+    await enterWord('lellow', 'yellow');
     await pressButton('Save');
     await screen.findByText('Word saved');
     return (await listWords(journal, { profileId, sort: 'newest' })).words[0];

@@ -2,19 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-import {
-  createDeviceWithChild,
-  enterWord,
-  listStoredWords,
-  readStoredPhoto,
-} from '../../../test/support/wordScreens';
+import { findHeading, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { enterWord, listStoredWords, readStoredPhoto } from '../../../test/support/wordScreens';
 
 async function createDevice() {
-  const { services, journal, profileId } = await createDeviceWithChild();
+  const { services, journal, profileId, openRoute } = await createDeviceWithChild();
   return {
     services,
-    openForm: () => renderApp({ services, initialUrl: `/profiles/${profileId}/words/new` }),
+    openForm: () => openRoute('/words/new'),
     /** Saves the word and returns the content of its photo. */
     async saveWord() {
       await enterWord('nana', 'banana');
@@ -173,6 +169,6 @@ test('a link that covers the form closes the camera', async () => {
 
   act(() => router.push('/join'));
 
-  await screen.findByRole('heading', { name: 'Join a family journal' });
+  await findHeading('Join a family journal');
   expect(screen.queryByLabelText('Shutter', { includeHiddenElements: true })).toBeNull();
 });

@@ -3,7 +3,8 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { addTestProfile } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, seedServices } from '../../../test/support/screenTests';
+import { advanceTime, pressButton } from '../../../test/support/screenTests';
+import { seedServices } from '../../../test/support/seededDevices';
 
 // This Modal never calls `onDismiss`, like one that the iOS navigator has already dismissed.
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
@@ -19,7 +20,7 @@ test('a sheet opens again after a link has closed the previous one', async () =>
   act(() => router.push('/join'));
   await pressButton('Close');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Growth' })).toBeNull());
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   await pressButton('More');
 

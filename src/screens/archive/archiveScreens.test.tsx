@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { listProfiles } from '@/storage/profileQueries';
@@ -8,7 +8,8 @@ import { listProfiles } from '@/storage/profileQueries';
 import { createTestServices, type TestServices } from '../../../test/support/createTestServices';
 import { addTestProfile, addTestRecording, addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, seedServices } from '../../../test/support/screenTests';
+import { pressButton, pressControl } from '../../../test/support/screenTests';
+import { seedServices } from '../../../test/support/seededDevices';
 
 const ARCHIVE = new Uint8Array(readFileSync('test/fixtures/archives/format-1.zip'));
 
@@ -40,7 +41,7 @@ describe('export', () => {
     const { services } = await seedFamily();
     renderApp({ services, initialUrl: '/settings' });
     await pressButton('Export and import');
-    fireEvent.press(await screen.findByRole('radio', { name: /^Otto/ }));
+    await pressControl('radio', /^Otto/);
     await pressButton(/^Export an archive/);
     await pressButton('Save or share');
 

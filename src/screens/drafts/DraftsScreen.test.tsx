@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getMediaPath } from '@/domain/media';
 import { createDraft } from '@/storage/drafts';
@@ -6,30 +6,26 @@ import { createDraft } from '@/storage/drafts';
 import { readAudioFixture } from '../../../test/support/audioFixtures';
 import { addTestRecording, addTestWord } from '../../../test/support/journal';
 import {
+  adjustSlider,
   advanceTime,
   findButton,
   pressButton,
-  setUpChild,
-} from '../../../test/support/recordingScreens';
+} from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { enterWord } from '../../../test/support/wordScreens';
 
 async function setUpDraft() {
-  const child = await setUpChild();
+  const child = await createDeviceWithChild();
   const { journal, profileId } = child;
   const draft = await createDraft(journal, profileId, await addTestRecording(journal));
   return { ...child, draft, path: getMediaPath({ mediaId: draft.id, kind: 'audio' }) };
-}
-
-async function adjustSlider(name, actionName) {
-  const slider = await screen.findByRole('adjustable', { name });
-  act(() => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
 test('a draft becomes a new word and leaves the list', async () => {
   const { openRoute } = await setUpDraft();
   openRoute('/drafts');
   await pressButton('New word');
-  fireEvent.changeText(await screen.findByLabelText('How Mila says it'), 'lellow');
-  fireEvent.changeText(screen.getByLabelText('The real word'), 'yellow');
+  await enterWord('lellow', 'yellow');
   await pressButton('Save');
 
   expect(await screen.findByText('Nothing left to name')).toBeOnTheScreen();
@@ -121,7 +117,7 @@ test('leaving the screen stops playback', async () => {
 });
 
 test('a take that the last launch did not store is listed', async () => {
-  const { services, openRoute } = await setUpChild();
+  const { services, openRoute } = await createDeviceWithChild();
   await services.documents.writeBytes('Audio/recording.m4a', readAudioFixture('aac.m4a'));
   services.clock.advance(1000);
   openRoute('/drafts');

@@ -7,7 +7,8 @@ import {
   addTestWord,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, seedServices } from '../../../test/support/screenTests';
+import { adjustSlider, pressButton } from '../../../test/support/screenTests';
+import { seedServices } from '../../../test/support/seededDevices';
 
 async function openGrowth(wordCount: number, birthDate: string | null = '2024-09-01') {
   const { services, seeded: profileId } = await seedServices(async (journal) => {
@@ -38,9 +39,9 @@ test('the chart starts at the latest month of age', async () => {
 
 test('a screen reader steps through the months and stops at the first', async () => {
   await openGrowth(3);
-  const event = { nativeEvent: { actionName: 'decrement' } };
-  fireEvent(await findChart(), 'accessibilityAction', event);
-  fireEvent(await findChart(), 'accessibilityAction', event);
+
+  await adjustSlider('Words by age', 'decrement');
+  await adjustSlider('Words by age', 'decrement');
   expect(await findChart()).toHaveAccessibilityValue({ text: '1 word · 11 months · 1 new' });
 });
 

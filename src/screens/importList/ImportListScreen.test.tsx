@@ -1,24 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listWords } from '@/storage/wordQueries';
 
-import { addTestProfile } from '../../../test/support/journal';
-import { renderApp } from '../../../test/support/renderApp';
-import { failStatements, pressButton, seedServices } from '../../../test/support/screenTests';
+import { enterText, pressButton, pressControl } from '../../../test/support/screenTests';
+import { createDeviceWithChild, failStatements } from '../../../test/support/seededDevices';
 import { readListFixture } from '../../../test/support/wordLists';
 
 const FIELD_LABEL = 'Your list, one word on each line';
 const SEVEN_WORDS = 'a\nb\nc\nd\ne\nf\ng';
 
 async function createDevice() {
-  const { services, journal, seeded: profileId } = await seedServices(addTestProfile);
+  const { services, journal, profileId, openRoute } = await createDeviceWithChild();
   return {
     services,
     async openScreen() {
-      renderApp({ services, initialUrl: `/profiles/${profileId}` });
+      openRoute();
       await pressButton('Import a list');
     },
-    async listStoredWords() {
+    async listStoredSpellings() {
       const { words } = await listWords(journal, { profileId, sort: 'alphabetical' });
       return words.map((word) => `${word.childForm} = ${word.correctWord} ${word.firstHeardOn}`);
     },
@@ -26,7 +25,7 @@ async function createDevice() {
 }
 
 async function previewText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText(FIELD_LABEL), text);
+  await enterText(FIELD_LABEL, text);
   await pressButton('Preview the list');
 }
 
@@ -43,10 +42,6 @@ async function chooseFile(name: string, content: string | Uint8Array) {
   await device.openScreen();
   await pressButton(/^Choose a file/);
   return device;
-}
-
-async function pressControl(role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function finishImport(buttonName: string) {
@@ -73,10 +68,10 @@ test('a pasted note is previewed at once, with its title reported', async () => 
 });
 
 test('the two sides can be swapped', async () => {
-  const { listStoredWords } = await openPreview('banana = nana');
+  const { listStoredSpellings } = await openPreview('banana = nana');
   await pressButton('Swap the two words');
   await finishImport('Import 1 word');
-  expect(await listStoredWords()).toEqual(['nana = banana 2027-01-11']);
+  expect(await listStoredSpellings()).toEqual(['nana = banana 2027-01-11']);
 });
 
 test('without a real word’s column the import waits until one is chosen', async () => {
@@ -90,20 +85,20 @@ test('without a real word’s column the import waits until one is chosen', asyn
 });
 
 test('an unticked row is left out', async () => {
-  const { listStoredWords } = await openPreview('nana = banana\nwawa = water');
+  const { listStoredSpellings } = await openPreview('nana = banana\nwawa = water');
   await pressControl('checkbox', /^nana/);
   await finishImport('Import 1 word');
-  expect(await listStoredWords()).toEqual(['wawa = water 2027-01-11']);
+  expect(await listStoredSpellings()).toEqual(['wawa = water 2027-01-11']);
 });
 
 test('ambiguous and missing dates must be answered first', async () => {
-  const { listStoredWords } = await openPreview(readListFixture('ambiguous-dates.csv'));
+  const { listStoredSpellings } = await openPreview(readListFixture('ambiguous-dates.csv'));
   await pressControl('radio', /Month first$/);
   await screen.findByRole('checkbox', { name: /^ball.*Mar/ });
   expect(screen.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
   await pressControl('radio', /^Row above/);
   await finishImport('Import 3 words');
-  expect(await listStoredWords()).toEqual([
+  expect(await listStoredSpellings()).toEqual([
     'ball = ball 2025-03-04',
     'cup = cup 2025-03-04',
     'shoe = shoe 2025-05-06',
@@ -128,19 +123,19 @@ test('a list that is already in the journal has nothing to import', async () => 
 });
 
 test('the free tier imports the words that fit and reports the rest', async () => {
-  const { listStoredWords } = await openPreview(SEVEN_WORDS);
+  const { listStoredSpellings } = await openPreview(SEVEN_WORDS);
   expect(await screen.findByText('2 words won’t fit')).toBeVisible();
   await finishImport('Import 5 words');
   expect(screen.getByText('Over the free limit')).toBeVisible();
-  expect(await listStoredWords()).toHaveLength(5);
+  expect(await listStoredSpellings()).toHaveLength(5);
 });
 
 test('buying Unlimited words from the preview admits the whole list', async () => {
-  const { listStoredWords } = await openPreview(SEVEN_WORDS);
+  const { listStoredSpellings } = await openPreview(SEVEN_WORDS);
   await pressButton('Get Unlimited words');
   await pressButton(/^Buy Unlimited words/);
   await finishImport('Import 7 words');
-  expect(await listStoredWords()).toHaveLength(7);
+  expect(await listStoredSpellings()).toHaveLength(7);
 });
 
 test.each([
@@ -154,14 +149,14 @@ test.each([
 });
 
 test('a failed import stores nothing, keeps the choices and can be retried', async () => {
-  const { services, openScreen, listStoredWords } = await createDevice();
+  const { services, openScreen, listStoredSpellings } = await createDevice();
   const stopFailing = failStatements(services, /insert into "history_events"/);
   await openScreen();
   await previewText('nana = banana\nwawa = water');
   await pressControl('checkbox', /^nana/);
   await pressButton('Import 1 word');
   expect(await screen.findByRole('alert')).toHaveTextContent(/added nothing/);
-  expect(await listStoredWords()).toEqual([]);
+  expect(await listStoredSpellings()).toEqual([]);
   stopFailing();
   await finishImport('Import 1 word');
 });

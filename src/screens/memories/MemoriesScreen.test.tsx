@@ -6,26 +6,20 @@ import {
   addTestRecording,
   addTestVersion,
   addTestWord,
-  openTestJournal,
 } from '../../../test/support/journal';
-import { createTestServices } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
 
-const NANA = { childForm: 'nana', correctWord: 'banana', heardOn: '2026-01-11' };
+const YEAR_OLD_WORD = { childForm: 'nana', correctWord: 'banana', heardOn: '2026-01-11' };
 
 /** The clock starts at noon on 2027-01-11. */
-async function setUpJournal() {
-  const services = createTestServices();
-  const journal = await openTestJournal(services);
-  const profileId = await addTestProfile(journal, { birthDate: '2023-09-01' });
-  return { services, journal, profileId };
-}
+const setUpJournal = () => createDeviceWithChild({ birthDate: '2023-09-01' });
 
 test('acceptance 8: a word from one year ago notifies once at 19:00 and is listed', async () => {
   const { services, journal, profileId } = await setUpJournal();
   const { notifications, clock, appLifecycle } = services;
-  await addTestWord(journal, profileId, NANA);
+  await addTestWord(journal, profileId, YEAR_OLD_WORD);
   renderApp({ services, initialUrl: '/settings' });
   fireEvent(await screen.findByLabelText('Reminder'), 'valueChange', true);
   await waitFor(async () => expect(await notifications.listScheduledIds()).not.toEqual([]));
@@ -45,7 +39,7 @@ test('acceptance 8: a word from one year ago notifies once at 19:00 and is liste
 
 test('a tap that launches the app opens Memories instead of the last word list', async () => {
   const { services, journal, profileId } = await setUpJournal();
-  await addTestWord(journal, profileId, NANA);
+  await addTestWord(journal, profileId, YEAR_OLD_WORD);
   await journal.preferences.update({ lastProfileId: profileId });
   services.notifications.tapNotification('memory-2027-01-11');
 
@@ -58,7 +52,7 @@ test('a tap that launches the app opens Memories instead of the last word list',
 
 test('a tap while a word is open returns to Memories', async () => {
   const { services, journal, profileId } = await setUpJournal();
-  await addTestWord(journal, profileId, NANA);
+  await addTestWord(journal, profileId, YEAR_OLD_WORD);
   renderApp({ services });
   await pressButton(/^Mila/);
   await pressButton(/^nana, banana/);
@@ -73,7 +67,7 @@ test('a tap while a word is open returns to Memories', async () => {
 test('memories of every child are grouped by year', async () => {
   const { services, journal, profileId } = await setUpJournal();
   const otherProfileId = await addTestProfile(journal, { name: 'June' });
-  await addTestWord(journal, profileId, NANA);
+  await addTestWord(journal, profileId, YEAR_OLD_WORD);
   await addTestWord(journal, otherProfileId, { childForm: 'wawa', heardOn: '2026-01-13' });
   await addTestWord(journal, otherProfileId, { childForm: 'efalent', heardOn: '2024-01-09' });
   await addTestWord(journal, otherProfileId, { childForm: 'guck', heardOn: '2026-01-15' });
@@ -94,7 +88,7 @@ test('memories of every child are grouped by year', async () => {
 test('Then and now plays the old version and then the current one', async () => {
   const { services, journal, profileId } = await setUpJournal();
   const [thenAudio, nowAudio] = [await addTestRecording(journal), await addTestRecording(journal)];
-  const wordId = await addTestWord(journal, profileId, { ...NANA, audio: thenAudio });
+  const wordId = await addTestWord(journal, profileId, { ...YEAR_OLD_WORD, audio: thenAudio });
   await addTestVersion(journal, wordId, { childForm: 'bananna', audio: nowAudio });
   renderApp({ services, initialUrl: '/memories' });
   const waitForPlayback = (mediaId: string) =>
@@ -114,7 +108,10 @@ test('Then and now plays the old version and then the current one', async () => 
 
 test('a word with one version has no Then and now', async () => {
   const { services, journal, profileId } = await setUpJournal();
-  await addTestWord(journal, profileId, { ...NANA, audio: await addTestRecording(journal) });
+  await addTestWord(journal, profileId, {
+    ...YEAR_OLD_WORD,
+    audio: await addTestRecording(journal),
+  });
   renderApp({ services, initialUrl: '/memories' });
 
   await screen.findByRole('button', { name: 'Play nana' });
@@ -134,7 +131,7 @@ test('the empty state says when the first memory arrives', async () => {
 
 test('a memory appears when the app returns on a later date', async () => {
   const { services, journal, profileId } = await setUpJournal();
-  await addTestWord(journal, profileId, { ...NANA, heardOn: '2026-01-15' });
+  await addTestWord(journal, profileId, { ...YEAR_OLD_WORD, heardOn: '2026-01-15' });
   renderApp({ services, initialUrl: '/memories' });
   await screen.findByText('A memory is on its way');
 
@@ -146,7 +143,7 @@ test('a memory appears when the app returns on a later date', async () => {
 
 test('the word list’s banner opens Memories', async () => {
   const { services, journal, profileId } = await setUpJournal();
-  await addTestWord(journal, profileId, NANA);
+  await addTestWord(journal, profileId, YEAR_OLD_WORD);
   renderApp({ services, initialUrl: `/profiles/${profileId}` });
 
   await pressButton('One year ago, nana meant banana');

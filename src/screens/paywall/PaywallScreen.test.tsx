@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { QUERY_TIMEOUT_MS, TRANSACTION_TIMEOUT_MS } from '@/billing/storeRequests';
 import { unavailableBilling } from '@/services/billing/unavailableBilling';
@@ -6,7 +6,12 @@ import { unavailableBilling } from '@/services/billing/unavailableBilling';
 import type { FakeBillingState } from '../../../dev/standIns/fakeBilling';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
+import {
+  advanceTime,
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../../test/support/screenTests';
 
 const BUY_WORDS = 'Buy Unlimited words for $4.99';
 
@@ -14,7 +19,7 @@ async function renderPaywall(need = 'unlimitedWords', state: Partial<FakeBilling
   const services = createTestServices();
   await services.billing.configure(state);
   renderApp({ services, initialUrl: `/paywall?need=${need}` });
-  await screen.findByRole('heading', { name: 'Unlimited words' });
+  await findHeading('Unlimited words');
   return services;
 }
 
@@ -43,7 +48,7 @@ test('the selected billing period is the one that is bought', async () => {
   const { billing } = await renderPaywall();
   const purchaseSpy = jest.spyOn(billing, 'purchase');
 
-  fireEvent.press(await screen.findByRole('radio', { name: /^Monthly/ }));
+  await pressControl('radio', /^Monthly/);
   await pressButton('Buy monthly');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
@@ -76,7 +81,7 @@ test('a purchase without an answer blocks other purchases until it times out', a
 
   await pressButton(BUY_WORDS);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Buy yearly' })).toBeDisabled());
-  await act(() => jest.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS));
+  await advanceTime(TRANSACTION_TIMEOUT_MS);
 
   expect(await screen.findByText('The store isn’t answering')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: BUY_WORDS })).toBeEnabled();
@@ -112,7 +117,7 @@ test('restoring without a purchase says that there is nothing to restore', async
 test('prices load, time out, and can be requested again', async () => {
   const { billing } = await renderPaywall('unlimitedWords', { storeStatus: 'notResponding' });
   expect(screen.getAllByLabelText('Loading price')).toHaveLength(3);
-  await act(() => jest.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS));
+  await advanceTime(QUERY_TIMEOUT_MS);
   await act(() => billing.configure({ storeStatus: 'available' }));
 
   await pressButton('Try again');

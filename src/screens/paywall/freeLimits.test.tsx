@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { Keyboard } from 'react-native';
 
 import { loadEntitlementStore } from '@/billing/entitlementStore';
@@ -6,23 +6,15 @@ import { createDraft, listDrafts } from '@/storage/drafts';
 import { getProfile } from '@/storage/profileQueries';
 import { getWordDetails } from '@/storage/wordQueries';
 
-import { createTestServices } from '../../../test/support/createTestServices';
-import {
-  addTestProfile,
-  addTestRecording,
-  addTestWord,
-  openTestJournal,
-} from '../../../test/support/journal';
+import { addTestRecording, addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-
-const findHeading = (name: string) => screen.findByRole('heading', { name });
+import { findHeading, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { enterWord } from '../../../test/support/wordScreens';
 
 /** One child with five words: the free tier is full. */
 async function setUpFullJournal() {
-  const services = createTestServices();
-  const journal = await openTestJournal(services);
-  const profileId = await addTestProfile(journal);
+  const { services, journal, profileId } = await createDeviceWithChild();
   const wordId = await addTestWord(journal, profileId);
   for (const correctWord of ['cat', 'dog', 'milk', 'moon']) {
     await addTestWord(journal, profileId, { correctWord, childForm: correctWord });
@@ -32,13 +24,8 @@ async function setUpFullJournal() {
 }
 
 async function saveWord(childForm: string, correctWord: string) {
-  const childFormField = await screen.findByLabelText('How Mila says it');
-  // The form validates asynchronously.
-  await act(async () => {
-    fireEvent.changeText(childFormField, childForm);
-    fireEvent.changeText(screen.getByLabelText('The real word'), correctWord);
-  });
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await enterWord(childForm, correctWord);
+  await pressButton('Save');
 }
 
 test('acceptance 2: with one profile on the free tier, Add profile opens the Paywall', async () => {
@@ -119,7 +106,7 @@ test('a recording made at the limit survives the Paywall and becomes a version',
 
   await saveWord('sketti', 'noodle');
   await findHeading('Keep every word');
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Close' })));
+  await pressButton('Close');
   expect(await listDrafts(journal, profileId)).toHaveLength(1);
   await saveWord('sketti', 'spaghetti');
   await pressButton('Add as new version of spaghetti');

@@ -13,17 +13,18 @@ import {
   addTestWord,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { failStatements, pressButton, seedServices } from '../../../test/support/screenTests';
+import { enterText, pressButton } from '../../../test/support/screenTests';
+import { failStatements, seedServices } from '../../../test/support/seededDevices';
 
-const seedNothing = () => seedServices(async () => undefined);
+const createEmptyDevice = () => seedServices(async () => undefined);
 
 async function enterName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await enterText('Name', name);
 }
 
 async function enterBirthDate(date: string) {
   await pressButton(/^Birth date/);
-  fireEvent.changeText(await screen.findByLabelText('Date picker'), date);
+  await enterText('Date picker', date);
 }
 
 describe('profile list', () => {
@@ -62,7 +63,7 @@ describe('profile list', () => {
 
 describe('new profile', () => {
   test('Save stores every field and returns to the list', async () => {
-    const { services, journal } = await seedNothing();
+    const { services, journal } = await createEmptyDevice();
     renderApp({ services });
     await pressButton('Create');
     await enterName('  Otto ');
@@ -77,7 +78,7 @@ describe('new profile', () => {
   });
 
   test('a double tap on Save stores one profile', async () => {
-    const { services, journal } = await seedNothing();
+    const { services, journal } = await createEmptyDevice();
     await services.billing.grantProducts('extraProfiles');
     renderApp({ services, initialUrl: '/profiles/new' });
     await enterName('Otto');
@@ -110,7 +111,7 @@ describe('new profile', () => {
   });
 
   test('a full disk keeps the form, which saves once there is space', async () => {
-    const { services } = await seedNothing();
+    const { services } = await createEmptyDevice();
     const stopFailing = failStatements(services, /^insert/, 'database or disk is full');
     renderApp({ services, initialUrl: '/profiles/new' });
     await enterName('Otto');

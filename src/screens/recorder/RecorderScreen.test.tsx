@@ -1,23 +1,18 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import * as appTextModule from '@/components/AppText';
 import { getWordDetails } from '@/storage/wordQueries';
 
 import { addTestRecording, addTestWord } from '../../../test/support/journal';
-import {
-  advanceTime,
-  findButton,
-  pressButton,
-  recordTake,
-  setUpChild,
-  startTake,
-} from '../../../test/support/recordingScreens';
+import { recordTake, startTake } from '../../../test/support/recordingScreens';
+import { advanceTime, enterText, findButton, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('acceptance 5: a recording stops by itself at 60 s and plays back at that length', async () => {
-  const { services, openRoute, getDrafts } = await setUpChild();
+  const { services, openRoute, getDrafts } = await createDeviceWithChild();
   openRoute();
   await startTake('Record', 55_000);
   expect(screen.getByText('Stops in 5 s')).toBeOnTheScreen();
@@ -32,7 +27,7 @@ test('acceptance 5: a recording stops by itself at 60 s and plays back at that l
 });
 
 test('the take is a draft before Keep opens the form', async () => {
-  const { profileId, openRoute, getDrafts } = await setUpChild();
+  const { profileId, openRoute, getDrafts } = await createDeviceWithChild();
   openRoute();
   await recordTake('Record');
   const [draft] = await getDrafts();
@@ -46,7 +41,7 @@ test.each([
   ['the close button', () => pressButton('Close')],
   ['going back', () => act(async () => router.back())],
 ])('%s ends the take and keeps it', async (_, dismissSheet) => {
-  const { services, openRoute } = await setUpChild();
+  const { services, openRoute } = await createDeviceWithChild();
   openRoute();
   await startTake('Record');
   await dismissSheet();
@@ -57,7 +52,7 @@ test.each([
 });
 
 test('backgrounding ends the take and says so', async () => {
-  const { services, openRoute, getDrafts } = await setUpChild();
+  const { services, openRoute, getDrafts } = await createDeviceWithChild();
   openRoute();
   await startTake('Record');
   await act(async () => services.appLifecycle.setState('background'));
@@ -68,7 +63,7 @@ test('backgrounding ends the take and says so', async () => {
 
 test('a failed save can be retried', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const { services, openRoute, getDrafts } = await setUpChild();
+  const { services, openRoute, getDrafts } = await createDeviceWithChild();
   openRoute();
   await startTake('Record');
   jest.spyOn(services.documents, 'moveFromUri').mockRejectedValueOnce(new Error('ENOSPC'));
@@ -81,7 +76,7 @@ test('a failed save can be retried', async () => {
 
 test('a recorder that cannot start offers another try', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const { services, openRoute, getDrafts } = await setUpChild();
+  const { services, openRoute, getDrafts } = await createDeviceWithChild();
   jest.spyOn(services.recorder, 'start').mockRejectedValueOnce(new Error('Microphone is busy'));
   openRoute();
   await pressButton('Record');
@@ -92,7 +87,7 @@ test('a recorder that cannot start offers another try', async () => {
 });
 
 test('a microphone allowed in Settings can be used on return', async () => {
-  const { services, openRoute } = await setUpChild();
+  const { services, openRoute } = await createDeviceWithChild();
   services.recorder.state.permission = 'denied';
   openRoute();
   await pressButton('Record');
@@ -106,7 +101,7 @@ test('a microphone allowed in Settings can be used on return', async () => {
 });
 
 test('a take made at the word limit becomes a version of an existing word', async () => {
-  const { journal, profileId, openRoute, getDrafts } = await setUpChild();
+  const { journal, profileId, openRoute, getDrafts } = await createDeviceWithChild();
   const wordId = await addTestWord(journal, profileId);
   for (const correctWord of ['cat', 'dog', 'duck', 'moon']) {
     await addTestWord(journal, profileId, { correctWord, childForm: correctWord });
@@ -116,7 +111,7 @@ test('a take made at the word limit becomes a version of an existing word', asyn
   const [draft] = await getDrafts();
   await pressButton('Add to a word');
   await pressButton('pasketti, spaghetti');
-  fireEvent.changeText(await screen.findByLabelText('How Mila says it'), 'sketti');
+  await enterText('How Mila says it', 'sketti');
   await pressButton('Save');
 
   await waitFor(async () => expect(await getDrafts()).toEqual([]));
@@ -124,7 +119,7 @@ test('a take made at the word limit becomes a version of an existing word', asyn
 });
 
 test('starting a take stops playback', async () => {
-  const { services, journal, profileId, openRoute } = await setUpChild();
+  const { services, journal, profileId, openRoute } = await createDeviceWithChild();
   await addTestWord(journal, profileId, { audio: await addTestRecording(journal) });
   openRoute();
   await pressButton('Play pasketti');
@@ -135,7 +130,7 @@ test('starting a take stops playback', async () => {
 });
 
 test('only the meter re-renders while recording', async () => {
-  const { journal, profileId, openRoute } = await setUpChild();
+  const { journal, profileId, openRoute } = await createDeviceWithChild();
   await addTestWord(journal, profileId);
   const renderText = jest.spyOn(appTextModule, 'AppText');
   openRoute();

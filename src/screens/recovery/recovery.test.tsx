@@ -1,18 +1,11 @@
-import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { listProfiles } from '@/storage/profileQueries';
 import { updateAccount } from '@/storage/sync/account';
 
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-import {
-  createSyncSetup,
-  pressAsyncButton,
-  renderOwner,
-  seedJournal,
-} from '../../../test/support/syncScreens';
-import { enterText } from '../../../test/support/wordScreens';
+import { enterText, navigateTo, pressButton } from '../../../test/support/screenTests';
+import { createSyncSetup, renderOwner, seedJournal } from '../../../test/support/syncScreens';
 
 const CODE_HEADING = 'Save your recovery code';
 
@@ -31,7 +24,7 @@ describe('a new recovery code', () => {
 
   test('can be copied and sent to another app', async () => {
     const { services, code } = await subscribeAt(() => '/', 'Mila');
-    await pressAsyncButton('Copy');
+    await pressButton('Copy');
     await pressButton('Save to…');
 
     await screen.findByText('Code copied');
@@ -91,7 +84,7 @@ describe('restoring a backup', () => {
   test('a pasted note with the code in it brings the journal back', async () => {
     const { services, code } = await openForm();
     await services.clipboard.writeText(`Lellow recovery code: ${code}`);
-    await pressAsyncButton('Paste');
+    await pressButton('Paste');
     await screen.findByDisplayValue(code);
     await pressButton('Restore');
 
@@ -166,7 +159,7 @@ describe('connected phones', () => {
   test('a list that failed offline loads on a retry', async () => {
     const { services } = await renderOwner();
     await act(async () => services.network.setOnline(false));
-    await act(async () => router.navigate('/settings/phones'));
+    await navigateTo('/settings/phones');
     await screen.findByText('Your phones didn’t load');
 
     await act(async () => services.network.setOnline(true));

@@ -6,21 +6,13 @@ import { deleteVersion, deleteWord } from '@/storage/deletion';
 import { profiles, syncedProfiles } from '@/storage/schema';
 import { getWordDetails } from '@/storage/wordQueries';
 
-import { createTestServices } from '../../../test/support/createTestServices';
-import {
-  addTestProfile,
-  addTestRecording,
-  addTestVersion,
-  addTestWord,
-  openTestJournal,
-} from '../../../test/support/journal';
+import { addTestRecording, addTestVersion, addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
 
 async function setUpDeletedWord() {
-  const services = createTestServices();
-  const journal = await openTestJournal(services);
-  const profileId = await addTestProfile(journal);
+  const { services, journal, profileId } = await createDeviceWithChild();
   const wordId = await addTestWord(journal, profileId, { audio: await addTestRecording(journal) });
   await deleteWord(journal, wordId);
   const renderScreen = () => renderApp({ services, initialUrl: '/settings/recently-deleted' });

@@ -13,14 +13,14 @@ import {
   openTestJournal,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
+import { enterText, pressButton, pressControl } from '../../../test/support/screenTests';
 
 // Testing Library does not match Android's switch by role.
 const findReminderSwitch = () => screen.findByLabelText('Reminder');
 
 async function saveName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await enterText('Name', name);
+  await pressButton('Save');
 }
 
 test('a saved name is shown and stored', async () => {
@@ -44,7 +44,7 @@ test('a name over 40 characters is refused', async () => {
 test('the chosen appearance is checked and stored', async () => {
   const { services } = renderApp({ initialUrl: '/settings/appearance' });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressControl('radio', 'Dark');
 
   await screen.findByRole('radio', { name: 'Dark', checked: true });
   expect((await loadPreferences(services.keyValueStore)).getState().appearance).toBe('dark');

@@ -4,9 +4,8 @@ import { Linking } from 'react-native';
 import { DAY_MS } from '@/domain/calendarDate';
 
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-import { createSyncSetup, pressAsyncButton, seedJournal } from '../../../test/support/syncScreens';
-import { enterText } from '../../../test/support/wordScreens';
+import { enterText, pressButton } from '../../../test/support/screenTests';
+import { createSyncSetup, seedJournal } from '../../../test/support/syncScreens';
 
 async function createInvitedPhone() {
   const setup = createSyncSetup();
@@ -57,7 +56,7 @@ test('a pasted message joins from the first launch', async () => {
   await services.clipboard.writeText(`Come and hear Mila!\n\n${invite.link}\n\nSee you`);
   renderApp({ services });
   await pressButton('Join a family journal');
-  await pressAsyncButton('Paste');
+  await pressButton('Paste');
   await screen.findByDisplayValue(invite.code);
 
   await joinAsGrandma();

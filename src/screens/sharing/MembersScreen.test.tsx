@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { deleteWord } from '@/storage/deletion';
@@ -7,16 +6,14 @@ import { listMembers } from '@/storage/sync/members';
 import { parseInviteCode } from '@/sync/inviteCode';
 
 import { addTestRecording, addTestWord } from '../../../test/support/journal';
-import { pressButton } from '../../../test/support/screenTests';
+import { enterText, navigateTo, pressButton } from '../../../test/support/screenTests';
 import { renderMember, renderOwner } from '../../../test/support/syncScreens';
-import { enterText, openHistoryTab } from '../../../test/support/wordScreens';
-
-const navigate = (url: string) => act(async () => router.navigate(url));
+import { openHistoryTab } from '../../../test/support/wordScreens';
 
 describe('the owner', () => {
   async function sendInvite() {
     const owner = await renderOwner();
-    await navigate(`/profiles/${owner.profileId}/members`);
+    await navigateTo(`/profiles/${owner.profileId}/members`);
     await pressButton('Invite someone');
     await enterText('Your name', 'Mum');
     await enterText('Who is it for?', 'Nan');
@@ -48,7 +45,7 @@ describe('the owner', () => {
 
   test('cannot use up their own invite', async () => {
     const { code } = await sendInvite();
-    await navigate(`/join/${code}`);
+    await navigateTo(`/join/${code}`);
     await pressButton('Join');
 
     expect(await screen.findByText('This is your own invite')).toBeOnTheScreen();
@@ -66,7 +63,7 @@ describe('the owner', () => {
   test('sees an accepted member counted in Settings', async () => {
     const { invitee, code } = await sendInvite();
     await act(() => invitee.sync.join(code));
-    await navigate('/settings');
+    await navigateTo('/settings');
 
     expect(await screen.findByRole('button', { name: 'Shared members, 1' })).toBeOnTheScreen();
   });
@@ -85,7 +82,7 @@ describe('the owner', () => {
   test('shares nothing when the invite cannot be created offline', async () => {
     const { services, profileId } = await renderOwner();
     await act(async () => services.network.setOnline(false));
-    await navigate(`/profiles/${profileId}/invite`);
+    await navigateTo(`/profiles/${profileId}/invite`);
     await enterText('Your name', 'Mum');
     await pressButton('Send invite');
 
@@ -118,7 +115,7 @@ describe('a member', () => {
   test('can restore a deleted word but not delete it for good', async () => {
     const { journal, wordId } = await renderMember();
     await act(() => deleteWord(journal, wordId));
-    await navigate('/settings/recently-deleted');
+    await navigateTo('/settings/recently-deleted');
 
     expect(await screen.findByRole('button', { name: 'Restore pasketti' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Delete now/ })).toBeNull();
@@ -126,7 +123,7 @@ describe('a member', () => {
 
   test('leaves and keeps a read-only copy', async () => {
     const { owner, profileId } = await renderMember();
-    await navigate(`/profiles/${profileId}/members`);
+    await navigateTo(`/profiles/${profileId}/members`);
     await pressButton('Leave this journal');
     await pressButton('Leave');
 

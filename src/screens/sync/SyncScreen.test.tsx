@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { listProfiles } from '@/storage/profileQueries';
@@ -6,12 +5,9 @@ import { deleteProfile } from '@/storage/profiles';
 
 import { addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
+import { enterText, findHeading, navigateTo, pressButton } from '../../../test/support/screenTests';
 import { createSyncSetup, renderOwner, seedJournal } from '../../../test/support/syncScreens';
-import { enterText } from '../../../test/support/wordScreens';
 import { addRecording } from '../../../test/sync/family';
-
-const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 test('a build without a server says so and offers no subscription', async () => {
   renderApp({ initialUrl: '/settings/sync' });
@@ -56,7 +52,7 @@ test('offline, the screen and Settings count the waiting words', async () => {
   await act(() => addTestWord(journal, profileId, { correctWord: 'duck' }));
 
   expect(await screen.findByText(/^1 word is waiting, safe on this phone/)).toBeOnTheScreen();
-  await act(async () => router.navigate('/settings'));
+  await navigateTo('/settings');
   expect(await screen.findByRole('button', { name: 'Sync, Offline, 1 waiting' })).toBeOnTheScreen();
 });
 
@@ -169,7 +165,7 @@ test('deleting the cloud data while offline says that it did not happen', async 
 
 test('deleting a synced profile says that it goes from every phone', async () => {
   const { profileId } = await renderOwner();
-  await act(async () => router.navigate(`/profiles/${profileId}/edit`));
+  await navigateTo(`/profiles/${profileId}/edit`);
   await pressButton(/^Delete/);
 
   expect(await screen.findByText(/from your backup and from every phone/)).toBeOnTheScreen();

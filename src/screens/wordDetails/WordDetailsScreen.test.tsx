@@ -11,8 +11,9 @@ import {
   addTestWord,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-import { createDeviceWithChild, openHistoryTab } from '../../../test/support/wordScreens';
+import { findHeading, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { openHistoryTab } from '../../../test/support/wordScreens';
 
 /** Three versions, of which the middle one has no recording. */
 async function createDeviceWithWord(birthDate: string | null = '2024-09-01') {
@@ -55,7 +56,7 @@ test("each version shows the child's age on its day", async () => {
 test('without a birth date no age is shown', async () => {
   (await createDeviceWithWord(null)).openWord();
 
-  await screen.findByRole('heading', { name: '3 versions' });
+  await findHeading('3 versions');
   expect(screen.queryByText(/\d mo$/)).not.toBeOnTheScreen();
 });
 
@@ -109,7 +110,7 @@ test('a deleted word closes its screen, and Undo restores it', async () => {
   const { router } = openWord();
   await pressButton('Edit or delete');
   await pressButton('Delete word');
-  await screen.findByRole('heading', { name: 'Delete this word?' });
+  await findHeading('Delete this word?');
   await pressButton('Delete word');
   await waitFor(() => expect(router.getPathname()).toBe('/'));
   expect(await getWordDetails(journal, wordId)).toBeNull();
@@ -131,7 +132,7 @@ test('over the word limit, deleting warns that restoring needs Unlimited words',
 test('a word that is deleted while it is open says that it is gone', async () => {
   const { openWord, wordId } = await createDeviceWithWord();
   const { getApplication } = openWord();
-  await screen.findByRole('heading', { name: '3 versions' });
+  await findHeading('3 versions');
   await act(() => deleteWord(getApplication().journal, wordId));
 
   expect(await screen.findByText('This word isn’t here any more')).toBeOnTheScreen();

@@ -3,20 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDraft, listDrafts } from '@/storage/drafts';
 
 import { addTestProfile, addTestRecording, addTestWord } from '../../../test/support/journal';
-import { renderApp } from '../../../test/support/renderApp';
-import { failStatements, pressButton } from '../../../test/support/screenTests';
-import {
-  createDeviceWithChild,
-  enterText,
-  enterWord,
-  listStoredWords,
-  selectHeardOn,
-} from '../../../test/support/wordScreens';
+import { enterText, findHeading, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild, failStatements } from '../../../test/support/seededDevices';
+import { enterWord, listStoredWords, selectHeardOn } from '../../../test/support/wordScreens';
 
 type Device = Awaited<ReturnType<typeof createDeviceWithChild>>;
 
-const openForm = ({ services, profileId }: Device, query = '') =>
-  renderApp({ services, initialUrl: `/profiles/${profileId}/words/new${query}` });
+const openForm = ({ openRoute }: Device, query = '') => openRoute(`/words/new${query}`);
 const listWords = ({ journal, profileId }: Device) => listStoredWords(journal, profileId);
 
 async function createDeviceWithWords(...correctWords: string[]) {
@@ -130,7 +123,7 @@ describe('a duplicate', () => {
     openForm(device);
     await enterWord('spasketti', ' spaghetti ');
     await pressButton('Save');
-    await screen.findByRole('heading', { name: 'Mila already has this word' });
+    await findHeading('Mila already has this word');
   }
 
   test('acceptance 4: " spaghetti " matches "Spaghetti" and becomes its new version', async () => {

@@ -7,13 +7,9 @@ import { updateWord } from '@/storage/words';
 
 import { addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
-import {
-  createDeviceWithChild,
-  enterText,
-  listStoredWords,
-  openHistoryTab,
-} from '../../../test/support/wordScreens';
+import { enterText, findHeading, pressButton } from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { listStoredWords, openHistoryTab } from '../../../test/support/wordScreens';
 
 async function openEditForm(otherCorrectWord = 'noodle') {
   const device = await createDeviceWithChild();
@@ -52,7 +48,7 @@ test('the word and its current version are saved together', async () => {
   await enterText('The real word', 'pasta');
   await saveForm();
 
-  expect(await screen.findByRole('heading', { name: 'basketti' })).toBeOnTheScreen();
+  expect(await findHeading('basketti')).toBeOnTheScreen();
   expect(await getWordDetails(journal, wordId)).toMatchObject({
     correctWord: 'pasta',
     versions: [{ childForm: 'basketti' }],
@@ -91,7 +87,7 @@ test('renaming to an existing word can join the two, and opens the joined word',
   await pressButton('Save');
   await pressButton('Add as new version of noodle');
 
-  expect(await screen.findByRole('heading', { name: '2 versions' })).toBeOnTheScreen();
+  expect(await findHeading('2 versions')).toBeOnTheScreen();
   expect(router.getPathname()).toBe(`/words/${otherWordId}`);
 });
 

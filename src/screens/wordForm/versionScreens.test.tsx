@@ -1,17 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDraft } from '@/storage/drafts';
 import { getWordDetails } from '@/storage/wordQueries';
 
 import { addTestRecording, addTestVersion, addTestWord } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton } from '../../../test/support/screenTests';
 import {
-  createDeviceWithChild,
+  adjustSlider,
   enterText,
-  openHistoryTab,
-  selectHeardOn,
-} from '../../../test/support/wordScreens';
+  findHeading,
+  pressButton,
+} from '../../../test/support/screenTests';
+import { createDeviceWithChild } from '../../../test/support/seededDevices';
+import { openHistoryTab, selectHeardOn } from '../../../test/support/wordScreens';
 
 async function createDeviceWithWord() {
   const device = await createDeviceWithChild();
@@ -45,7 +46,7 @@ test('acceptance 7: a version dated earlier joins the timeline and the latest st
   await selectHeardOn('2022-05-01');
   await pressButton('Save');
 
-  await screen.findByRole('heading', { name: '3 versions' });
+  await findHeading('3 versions');
   expect(screen.getByRole('heading', { name: 'pasketti' })).toBeOnTheScreen();
   expect(listTimelineLabels()).toEqual([
     expect.stringMatching(/^Edit pasketti, .*2024, current version$/),
@@ -74,7 +75,7 @@ test('moving a version to a later date makes it current', async () => {
   await selectHeardOn('2025-01-01');
   await pressButton('Save');
 
-  expect(await screen.findByRole('heading', { name: 'sketti' })).toBeOnTheScreen();
+  expect(await findHeading('sketti')).toBeOnTheScreen();
 });
 
 test('a re-recorded version keeps its earlier recording playable in History', async () => {
@@ -107,9 +108,7 @@ test('a trim is stored with the version and listed in History', async () => {
   await pressButton(/^Edit sketti/);
   await pressButton('Recording options');
   await pressButton('Trim');
-  fireEvent(await screen.findByLabelText('Start'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await adjustSlider('Start', 'increment');
   await pressButton('Done');
   await waitFor(() => expect(screen.queryByLabelText('Start')).not.toBeOnTheScreen());
   await pressButton('Save');
@@ -124,17 +123,17 @@ test('a deleted version leaves the timeline, and Undo brings it back', async () 
   await openDetails();
   await pressButton(/^Edit pasketti/);
   await pressButton('Delete version');
-  expect(await screen.findByRole('heading', { name: '1 version' })).toBeOnTheScreen();
+  expect(await findHeading('1 version')).toBeOnTheScreen();
 
   await pressButton('Undo');
-  expect(await screen.findByRole('heading', { name: '2 versions' })).toBeOnTheScreen();
+  expect(await findHeading('2 versions')).toBeOnTheScreen();
 });
 
 test('deleting the last version is refused, and offers to delete the word', async () => {
   const { journal, wordId, router } = await openDetails({ hasSecondVersion: false });
   await pressButton(/^Edit sketti/);
   await pressButton('Delete version');
-  await screen.findByRole('heading', { name: 'This is the only version' });
+  await findHeading('This is the only version');
   expect((await getWordDetails(journal, wordId))?.versions).toHaveLength(1);
 
   await pressButton('Delete word');

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getMediaPath } from '@/domain/media';
 import { createDraft } from '@/storage/drafts';
@@ -13,7 +13,13 @@ import {
   addTestWord,
 } from '../../../test/support/journal';
 import { renderApp } from '../../../test/support/renderApp';
-import { pressButton, seedServices } from '../../../test/support/screenTests';
+import {
+  advanceTime,
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../../test/support/screenTests';
+import { seedServices } from '../../../test/support/seededDevices';
 
 // The wrapper has no state, so it renders exactly when its row does.
 const mockRenderedRows = new Set<string>();
@@ -60,7 +66,7 @@ async function openWordList<Result>(seed: (journal: Journal, id: string) => Prom
     return { profileId, result: await seed(journal, profileId) };
   });
   renderApp({ services, initialUrl: `/profiles/${seeded.profileId}` });
-  await screen.findByRole('heading', { name: 'Mila' });
+  await findHeading('Mila');
   return { services, ...seeded };
 }
 
@@ -91,7 +97,7 @@ test.each([
 ])('the %s sort orders the words', async (name, childForms) => {
   await openWordList(addThreeWords);
   await pressButton('Sort');
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl('radio', name);
 
   await expectChildForms(childForms);
 });
@@ -123,7 +129,7 @@ test('reaching the end of the list loads the next page', async () => {
 test('playback re-renders only the rows that become active or inactive', async () => {
   const { services } = await openWordList(addThreeWords);
   await screen.findByRole('button', { name: 'Play nana' });
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   mockRenderedRows.clear();
   await pressButton('Play nana');
@@ -176,8 +182,8 @@ test('at the word limit the red button still records', async () => {
   const { services } = await openWordList((journal, id) => addNumberedWords(journal, id, 5));
   await pressButton('Record');
   await waitFor(() => expect(services.recorder.state.isRecording).toBe(true));
-  await act(() => jest.advanceTimersByTimeAsync(2000));
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Stop recording' })));
+  await advanceTime(2000);
+  await pressButton('Stop recording');
 
   expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
 });
