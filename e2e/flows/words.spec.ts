@@ -102,3 +102,14 @@ for (const [width, height, expectedSize] of [
     expect(await listStoredPhotos(page)).toEqual([{ ...expectedSize, isJpeg: true }]);
   });
 }
+
+test('the calendar scrolls into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await openNewWordForm(page);
+
+  await pressButton(page, /^Heard on/);
+
+  await expect(page.getByRole('radiogroup', { name: 'Date picker' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /^Heard on/ })).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { PickerProps } from '@/services/dateTimePickers/DateTimePickers';
@@ -7,6 +7,7 @@ import { spacing, useTheme } from '@/theme';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { useScrollIntoView } from './useScrollIntoView';
 
 interface Props {
   label: string;
@@ -20,8 +21,10 @@ interface Props {
 export function PickerRow({ label, icon, valueText, error, renderPicker }: Props): ReactNode {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  const rowRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
   return (
-    <View>
+    <View ref={rowRef} onLayout={() => isOpen && rowRef.current && scrollIntoView(rowRef.current)}>
       <ListRow
         label={label}
         icon={icon}
