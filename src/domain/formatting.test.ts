@@ -5,6 +5,7 @@ import {
   formatClipDuration,
   formatLongAge,
   formatPrecisePosition,
+  formatProfileDetails,
   formatShortAge,
   joinDetails,
 } from './formatting';
@@ -81,4 +82,13 @@ test.each([
 
   expect(formatter.formatFullDate('2026-03-01')).toBe('1 Mar 2026');
   expect(formatter.formatTimestamp(Date.UTC(2027, 0, 11, 2, 30))).toBe(expectedTimestamp);
+});
+
+test.each([
+  [0, 'On its way'],
+  [1, 'No words yet'],
+])('an empty profile with updatedAt %i reads %s', (updatedAt, text) => {
+  const profile = { birthDate: null, wordCount: 0, isReadOnly: false, updatedAt };
+
+  expect(formatProfileDetails(profile, today)).toBe(text);
 });

@@ -78,10 +78,16 @@ export function joinLabelParts(...parts: (string | null | undefined | false)[]):
 }
 
 /** `2 years 4 months · 148 words`. */
+/** A joined or recovered profile has no timestamp until its first page is pulled. */
+export function isAwaitingFirstPull({ updatedAt, isReadOnly }: ProfileSummary): boolean {
+  return updatedAt === 0 && !isReadOnly;
+}
+
 export function formatProfileDetails(profile: ProfileSummary, today: CalendarDate): string {
   const age = calculateAge(profile.birthDate, today);
+  const emptyText = isAwaitingFirstPull(profile) ? 'On its way' : 'No words yet';
   return joinDetails(
     age && formatLongAge(age),
-    profile.wordCount === 0 ? 'No words yet' : formatCount(profile.wordCount, 'word'),
+    profile.wordCount === 0 ? emptyText : formatCount(profile.wordCount, 'word'),
   );
 }

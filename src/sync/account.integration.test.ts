@@ -149,6 +149,19 @@ describe('recovery', () => {
     expect(await listHistory(phone.journal, wordId)).toMatchObject([{ isOwn: true }]);
   });
 
+  test("an empty phone gets the owner's name back", async () => {
+    const { owner, profileId } = await openOwner();
+    await owner.journal.preferences.update({ authorName: 'Mama' });
+    await addTestWord(owner.journal, profileId, { correctWord: 'apple' });
+    await owner.sync.syncNow();
+    const phone = await openDevice();
+    await phone.journal.preferences.update({ authorName: '' });
+
+    await connectOwnerPhone(owner, phone);
+
+    expect(phone.journal.preferences.getState().authorName).toBe('Mama');
+  });
+
   test('a new phone with a restored purchase and no journal creates no account', async () => {
     const phone = await openDevice();
     phone.verifySubscription('active');

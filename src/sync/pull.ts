@@ -1,4 +1,5 @@
 import type { PulledRecords } from '@/domain/syncTypes';
+import { restoreAuthorName } from '@/storage/sync/members';
 import { storePulledPage } from '@/storage/sync/pulledPage';
 
 import { sendRequest, type Schemas } from './api';
@@ -80,8 +81,10 @@ export async function pullRecords(
     const records = groupRecords(profileId, page.records);
     await storePulledPage(context.journal, profileId, { ...page, records });
     recordCount += page.records.length;
-    if (!nextPage) return recordCount;
+    if (!nextPage) break;
     context.reportProgress({ step: 'download', completedCount: recordCount, totalCount: null });
     page = await nextPage;
   }
+  if (cursor === null) await restoreAuthorName(context.journal, profileId);
+  return recordCount;
 }

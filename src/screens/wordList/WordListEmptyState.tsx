@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { isolateText } from '@/domain/formatting';
+import { isAwaitingFirstPull, isolateText } from '@/domain/formatting';
 import type { ProfileSummary } from '@/domain/views';
 
 interface Props {
@@ -26,8 +26,7 @@ export function WordListEmptyState({ profile, isSearching }: Props): ReactNode {
   if (profile.isReadOnly) {
     return <EmptyState title="Nothing to hear" message="This copy has no words in it." />;
   }
-  // A joined or recovered profile has no timestamp until its first page is pulled.
-  if (profile.updatedAt === 0) {
+  if (isAwaitingFirstPull(profile)) {
     return (
       <EmptyState
         icon="cloudDownload"

@@ -18,6 +18,14 @@ export function listMembers(journal: Journal, profileId: string): Promise<Member
   );
 }
 
+/** Fills an empty `authorName` preference from this phone's member record, as after a recovery. */
+export async function restoreAuthorName(journal: Journal, profileId: string): Promise<void> {
+  if (journal.preferences.getState().authorName) return;
+  const ownMember = (await listMembers(journal, profileId)).find(({ isSelf }) => isSelf);
+  if (ownMember?.displayName)
+    await journal.preferences.update({ authorName: ownMember.displayName });
+}
+
 /** Shows the result of a request at once, ahead of the pull that carries it. */
 export async function saveMember(
   journal: Journal,
