@@ -93,7 +93,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
               </QueryState>
             ),
           }}
-          footer={<WordListToolbar profile={profile} filter={filter} />}
+          footer={<WordListToolbar profile={profile} filter={filter} onAdd={() => setSearch('')} />}
         />
       )}
     </QueryState>

@@ -64,9 +64,11 @@ function ListFade(): ReactNode {
 interface Props {
   profile: ProfileSummary;
   filter: WordFilter;
+  /** Called as a recording or a new word starts, which the current search could hide. */
+  onAdd: () => void;
 }
 
-export function WordListToolbar({ profile, filter }: Props): ReactNode {
+export function WordListToolbar({ profile, filter, onAdd }: Props): ReactNode {
   const styles = useStyles();
   const { openNewWord } = useAddRoutes();
   return (
@@ -78,7 +80,10 @@ export function WordListToolbar({ profile, filter }: Props): ReactNode {
           {/* No limit check: the recording is kept as a draft whatever the word count. */}
           <Touchable
             aria-label="Record"
-            onPress={() => router.navigate(`/profiles/${profile.id}/record`)}
+            onPress={() => {
+              onAdd();
+              router.navigate(`/profiles/${profile.id}/record`);
+            }}
             style={styles.recordButton}
           >
             <View style={styles.recordRing} />
@@ -88,7 +93,10 @@ export function WordListToolbar({ profile, filter }: Props): ReactNode {
             label="Add word"
             variant="filled"
             size={sizes.button}
-            onPress={() => void openNewWord(profile.id).catch(showErrorToast)}
+            onPress={() => {
+              onAdd();
+              openNewWord(profile.id).catch(showErrorToast);
+            }}
           />
         </>
       )}
