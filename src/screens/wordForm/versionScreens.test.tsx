@@ -4,6 +4,7 @@ import { createDraft } from '@/storage/drafts';
 import { getWordDetails } from '@/storage/wordQueries';
 
 import { addTestRecording, addTestVersion, addTestWord } from '../../../test/support/journal';
+import { recordTake } from '../../../test/support/recordingScreens';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   adjustSlider,
@@ -81,10 +82,7 @@ test('moving a version to a later date makes it current', async () => {
 test('a re-recorded version keeps its earlier recording playable in History', async () => {
   const { services, audio } = await openDetails();
   await pressButton(/^Edit sketti/);
-  await pressButton('Retake');
-  await screen.findByRole('button', { name: 'Stop recording' });
-  await screen.findByText(/^0:00\.[5-9]$/);
-  await pressButton('Stop recording');
+  await recordTake('Retake');
   await pressButton('Keep');
   await pressButton('Save');
   await openHistoryTab();
