@@ -50,10 +50,10 @@ test('a family’s profiles', async ({ page }) => {
   await pressButton(page, /^Mila/);
   await pressButton(page, 'More');
   await pressButton(page, 'Edit profile');
-  await expect(page.getByRole('button', { name: 'Delete profile' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete this journal' })).toBeVisible();
   await captureScreen(page, 'profiles-editor');
 
-  await pressButton(page, 'Delete profile');
+  await pressButton(page, 'Delete this journal');
   await expect(page.getByText('Delete Mila’s journal?')).toBeVisible();
   await captureScreen(page, 'profiles-delete');
 

@@ -68,7 +68,7 @@ test('a family from the first invite to a removal', async ({ openPhone }) => {
   await captureWhenShown(owner, 'Remove Grandma?', 'members-remove-confirm');
   await pressButton(owner, 'Remove member');
   await captureWhenShown(member, /has removed you/, 'read-only-removed');
-  await pressButton(member, 'Remove from this phone');
+  await pressButton(member, 'Remove this copy');
   await captureWhenShown(member, 'Remove copy', 'read-only-remove-confirm');
 });
 

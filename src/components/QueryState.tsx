@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { GoBackButton } from './GoBackButton';
 import { LoadingState } from './LoadingState';
-import { goBack } from './navigation';
 
 interface Props<Data> {
   query: { data: Data | null | undefined; isError: boolean; refetch: () => unknown };
@@ -23,7 +23,7 @@ export function QueryState<Data>({
   if (query.data === null) {
     return renderFrame(
       <EmptyState icon="search" title={notFoundTitle} message="It may have been deleted.">
-        <Button label="Go back" onPress={goBack} />
+        <GoBackButton />
       </EmptyState>,
     );
   }

@@ -10,7 +10,7 @@ export function RemovableCopyNotice({ profile }: { profile: ProfileSummary }): R
   return (
     <ReadOnlyNotice
       profileId={profile.id}
-      action={{ label: 'Remove from this phone', onPress: () => void confirmDeletion(profile) }}
+      action={{ label: 'Remove this copy', onPress: () => void confirmDeletion(profile) }}
     />
   );
 }

@@ -8,8 +8,7 @@ const JOURNAL_ERROR_MESSAGES: Record<JournalErrorCode, string> = {
   wordLimit: `You’ve saved all ${FREE_WORD_COUNT} free words. Get Unlimited words to add more.`,
   profileLimit: 'The free journal is for one child. Get Extra profiles to add another.',
   ownerWordLimit: `This journal has used its ${FREE_WORD_COUNT} free words. Ask the person who shared it to get Unlimited words.`,
-  readOnly:
-    'This journal is no longer shared with you, so it can’t be changed. You can still listen.',
+  readOnly: 'This journal is now a read-only copy, so it can’t be changed. You can still listen.',
   ownerOnly: 'Only the person who started this journal can do that. Ask them to do it.',
   lastVersion: 'A word needs at least one version. Delete the word instead.',
   notFound: 'This has been deleted, so it can’t be changed. Look in Recently deleted in Settings.',

@@ -20,20 +20,17 @@ export const FORM_SHEET_OPTIONS: NativeStackNavigationOptions = HAS_NATIVE_FORM_
   ? { presentation: 'modal' }
   : BOTTOM_SHEET_OPTIONS;
 
-/** Returns to the previous screen, or to the Children tab when there is none. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-/** Returns a `goBack` that does nothing once the route has closed, so a double tap closes one. */
+/**
+ * Returns a function that goes to the previous screen, or to the Children tab when there is none.
+ * It does nothing once the route has closed, so a double tap closes one route.
+ */
 export function useCloseRoute(): () => void {
   const navigation = useNavigation();
   return () => {
     if (!navigation.isFocused()) return;
     // Unlike the router's queue, this updates the focus before a second call can read it.
     if (navigation.canGoBack()) navigation.goBack();
-    else goBack();
+    else router.replace('/');
   };
 }
 

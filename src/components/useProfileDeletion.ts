@@ -20,7 +20,7 @@ function describeDeletion(
 ): string {
   const content =
     wordCount === 0
-      ? 'the profile and any recordings'
+      ? 'the journal and any recordings'
       : `${formatCount(wordCount, 'word')} with every recording and photo`;
   if (role !== 'owner') {
     const otherCopies =

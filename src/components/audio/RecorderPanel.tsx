@@ -21,7 +21,8 @@ import { PreviewControls } from './PreviewControls';
 import { TALL_WAVEFORM_HEIGHT } from './WaveformBand';
 
 const FAILURE_MESSAGES: Record<Exclude<RecordingFailure, 'saveFailed'>, string> = {
-  permissionDenied: 'Lellow isn’t allowed to use the microphone. Turn it on in Settings.',
+  permissionDenied:
+    'Lellow isn’t allowed to use the microphone. Turn it on in your phone’s settings.',
   startFailed:
     'The recording couldn’t start. End any call, check that this phone has free space, and try again.',
   tooShort: 'That was too short to hear. Try again.',
@@ -110,7 +111,7 @@ export function RecorderPanel(props: Props): ReactNode {
       <EmptyState
         icon="microphoneOff"
         title="Microphone is off"
-        message="Lellow needs it to keep your child’s voice, and listens only while you record. You can turn it on in Settings."
+        message="Lellow needs it to keep your child’s voice, and listens only while you record. You can turn it on in your phone’s settings."
       >
         <Button label="Open settings" onPress={() => void device.openSettings()} />
         <Button label="Continue without audio" variant="plain" onPress={onContinueWithoutAudio} />

@@ -1,7 +1,7 @@
 import { isLiquidGlassAvailable } from 'expo-glass-effect';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, createStyles, spacing } from '@/theme';
@@ -114,5 +114,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.small,
     paddingTop: spacing.small,
     paddingHorizontal: spacing.large,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.dividerColor,
   },
 }));

@@ -44,7 +44,7 @@ function ImportResult({
           message={`${formatCount(keptDeletedCount, 'entry from this archive is', 'entries from this archive are')} in Recently deleted on this phone.`}
           action={{
             label: 'Open Recently deleted',
-            onPress: () => router.push('/settings/recently-deleted'),
+            onPress: () => router.navigate('/settings/recently-deleted'),
           }}
         />
       )}

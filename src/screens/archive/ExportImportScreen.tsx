@@ -23,14 +23,14 @@ function ExportRows({ profile: { id, name, wordCount } }: { profile: ProfileSumm
         icon="archive"
         label="Export an archive"
         description="A full backup that plays in any browser"
-        onPress={() => router.push(`/profiles/${id}/archive`)}
+        onPress={() => router.navigate(`/profiles/${id}/archive`)}
       />
       <ListRow
         icon="book"
         label="Print a dictionary"
         description={wordCount > 0 ? 'An A–Z PDF with photos and ages' : 'Add a word first'}
         isDisabled={wordCount === 0}
-        onPress={() => router.push(`/profiles/${id}/dictionary`)}
+        onPress={() => router.navigate(`/profiles/${id}/dictionary`)}
       />
     </ListGroup>
   );
@@ -69,16 +69,16 @@ function TransferOptions({ profiles, archiveImport }: OptionsProps): ReactNode {
         <ListRow
           icon="import"
           label="Import an archive"
-          description="A ZIP file that Lellow made"
+          description="A ZIP file saved from Lellow"
           isBusy={archiveImport.state.status === 'picking'}
           onPress={archiveImport.start}
         />
         {selectedProfile && !selectedProfile.isReadOnly && (
           <ListRow
             icon="list"
-            label="Import a word list"
+            label="Import a list"
             description="From a note or a spreadsheet"
-            onPress={() => router.push(`/profiles/${selectedProfile.id}/import-list`)}
+            onPress={() => router.navigate(`/profiles/${selectedProfile.id}/import-list`)}
           />
         )}
       </ListGroup>

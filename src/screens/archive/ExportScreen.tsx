@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { describeError } from '@/components/describeError';
 import { EmptyState } from '@/components/EmptyState';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import type { Profile } from '@/domain/types';
@@ -48,6 +48,7 @@ function ProfileExport({
   format: JournalExportKind;
 }): ReactNode {
   const { query, progress } = useExport(profile, format);
+  const closeRoute = useCloseRoute();
   const text = getExportText(format, profile.name);
   if (query.data) return <ExportedFiles result={query.data} text={text} />;
   return (
@@ -65,7 +66,7 @@ function ProfileExport({
           icon={text.icon}
           title={text.progressTitle}
           progress={progress}
-          onCancel={goBack}
+          onCancel={closeRoute}
         />
       )}
     </Screen>

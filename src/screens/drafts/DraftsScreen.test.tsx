@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getMediaPath } from '@/domain/media';
 import { createDraft } from '@/storage/drafts';
+import { profiles } from '@/storage/schema';
 
 import { readAudioFixture } from '../../../test/support/audioFixtures';
 import { addTestRecording, addTestWord } from '../../../test/support/journal';
@@ -122,4 +123,13 @@ test('a take that the last launch did not store is listed', async () => {
   services.clock.advance(1000);
   openRoute('/drafts');
   expect(await findButton(/^Play the recording/)).toBeOnTheScreen();
+});
+
+test('a read-only copy says why its drafts cannot be named', async () => {
+  const { journal, openRoute } = await setUpDraft();
+  await journal.database.write((session) => session.update(profiles).set({ role: 'editor' }));
+  openRoute('/drafts');
+
+  expect(await screen.findByText('This is a read-only copy')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New word' })).toBeNull();
 });

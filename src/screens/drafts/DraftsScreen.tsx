@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { GoBackButton } from '@/components/GoBackButton';
 import { ListScreen } from '@/components/ListScreen';
-import { goBack } from '@/components/navigation';
 import { QueryState } from '@/components/QueryState';
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice';
 import { Screen } from '@/components/Screen';
 import { formatCount, joinDetails } from '@/domain/formatting';
 import type { Draft } from '@/domain/types';
@@ -26,7 +26,7 @@ function DraftList({ profile, drafts }: { profile: ProfileSummary; drafts: Draft
         title="Nothing left to name"
         message="Anything you record in a hurry waits here until you add the word."
       >
-        <Button label="Back to the words" onPress={goBack} />
+        <GoBackButton label="Back to the words" />
       </EmptyState>,
     );
   }
@@ -34,6 +34,7 @@ function DraftList({ profile, drafts }: { profile: ProfileSummary; drafts: Draft
     <ListScreen
       title={TITLE}
       subtitle={joinDetails(profile.name, formatCount(drafts.length, 'recording'))}
+      header={profile.isReadOnly && <ReadOnlyNotice profileId={profile.id} />}
       list={{
         data: drafts,
         keyExtractor: (draft) => draft.id,

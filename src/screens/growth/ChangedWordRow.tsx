@@ -33,7 +33,7 @@ export function ChangedWordRow({ word, color }: Props): ReactNode {
   return (
     <Touchable
       aria-label={`${word.correctWord}, ${versionCount}: ${forms.join(', then ')}`}
-      onPress={() => router.push(`/words/${word.id}`)}
+      onPress={() => router.navigate(`/words/${word.id}`)}
       style={styles.row}
     >
       <View style={styles.texts}>

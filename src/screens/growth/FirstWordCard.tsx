@@ -31,7 +31,7 @@ export function FirstWordCard({ profile, word }: Props): ReactNode {
     <Card style={[styles.card, { backgroundColor: palette.tint }]}>
       <Touchable
         aria-label={`First word: ${childForm}, ${word.correctWord}, ${details}`}
-        onPress={() => router.push(`/words/${word.id}`)}
+        onPress={() => router.navigate(`/words/${word.id}`)}
         style={styles.texts}
       >
         <AppText variant="captionStrong" style={{ color: palette.text }}>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { GoBackButton } from '@/components/GoBackButton';
 import { ListGroup } from '@/components/ListGroup';
-import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -22,7 +21,7 @@ function GrowthContent({ profile, points, firstWord, mostChangedWords }: Profile
         title="It starts with one word"
         message={`Save a word, and watch ${isolateText(profile.name)}’s collection grow here month by month.`}
       >
-        <Button label="Back to the words" onPress={goBack} />
+        <GoBackButton label="Back to the words" />
       </EmptyState>
     );
   }

@@ -21,7 +21,7 @@ export function ColumnGroup({ profileName, columns, footer, onChange }: Props): 
   const roleNames: Record<ColumnRole, string> = {
     childForm: `How ${isolateText(profileName)} says it`,
     correctWord: 'The real word',
-    heardOn: 'Date heard',
+    heardOn: 'Heard on',
     fallbackDate: 'Date, if none is given',
     meaning: 'Note',
     ignored: 'Leave out',

@@ -22,7 +22,11 @@ export function FirstLaunch({ onCreate }: { onCreate: () => void }): ReactNode {
           variant="plain"
           onPress={() => router.navigate('/join')}
         />
-        <Button label="Restore a backup" variant="plain" onPress={() => router.push('/restore')} />
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          onPress={() => router.navigate('/restore')}
+        />
       </EmptyState>
       <View style={styles.privacyNote}>
         <Icon name="lock" size={16} color="textMuted" />

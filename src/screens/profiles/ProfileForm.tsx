@@ -124,7 +124,7 @@ export function ProfileForm({ title, initialValues, onSave, onDelete }: Props): 
       {onDelete && (
         <ListGroup>
           <ListRow
-            label="Delete profile"
+            label="Delete this journal"
             icon="trash"
             tone="destructive"
             onPress={() => onDelete(disableGuard)}

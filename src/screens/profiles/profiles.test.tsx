@@ -173,7 +173,7 @@ describe('edit profile', () => {
     renderApp({ services, initialUrl: `/profiles/${profileId}/edit` });
 
     expect(await screen.findByText(/Only the person who started this journal/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: /^(Save|Delete profile)$/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Save|Delete this journal)$/ })).toBeNull();
   });
 
   test('acceptance 12: deleting a profile removes its words and files', async () => {
@@ -193,7 +193,7 @@ describe('edit profile', () => {
     await pressButton(/^Mila/);
     await pressButton('More');
     await pressButton('Edit profile');
-    await pressButton('Delete profile');
+    await pressButton('Delete this journal');
     expect(await screen.findByText(/deletes 3 words/)).toBeVisible();
     await pressButton('Delete journal');
 
@@ -205,7 +205,7 @@ describe('edit profile', () => {
   test('cancelling the confirmation keeps the profile', async () => {
     const { services, journal, seeded: profileId } = await seedServices(addTestProfile);
     renderApp({ services, initialUrl: `/profiles/${profileId}/edit` });
-    await pressButton('Delete profile');
+    await pressButton('Delete this journal');
     await pressButton('Cancel');
 
     await waitFor(() => expect(screen.queryByText('Delete Mila’s journal?')).toBeNull());
@@ -216,7 +216,7 @@ describe('edit profile', () => {
     const { services, seeded: profileId } = await seedServices(addTestProfile);
     failStatements(services, /^delete from "profiles"/);
     renderApp({ services, initialUrl: `/profiles/${profileId}/edit` });
-    await pressButton('Delete profile');
+    await pressButton('Delete this journal');
     await pressButton('Delete journal');
 
     expect(await screen.findByText(/couldn’t be deleted/)).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { RecordingController } from '@/audio/recordingController';
 import { RecorderPanel } from '@/components/audio/RecorderPanel';
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
+import { useCloseRoute } from '@/components/navigation';
 import { QueryState } from '@/components/QueryState';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { showToast } from '@/components/toast';
@@ -26,6 +26,7 @@ interface Props {
 
 function ProfileRecorder({ profile, controller }: Props): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
+  const closeRoute = useCloseRoute();
   const isTakeHandledRef = useRef(false);
 
   // Closing, a swipe-down and Android's back button all unmount the sheet.
@@ -48,7 +49,7 @@ function ProfileRecorder({ profile, controller }: Props): ReactNode {
   async function discardTake(draft: Draft): Promise<void> {
     if (!(await confirmDiscard(draft))) return;
     isTakeHandledRef.current = true;
-    goBack();
+    closeRoute();
   }
 
   const renderTakeActions = (draft: Draft): ReactNode => (
@@ -86,12 +87,13 @@ function ProfileRecorder({ profile, controller }: Props): ReactNode {
 /** Starts recording as it opens. The word limit applies only later, when a word is saved. */
 export function RecorderScreen({ profileId }: { profileId: string }): ReactNode {
   const profileQuery = useProfile(profileId);
+  const closeRoute = useCloseRoute();
   const createController = useRecordingControllerFactory();
   const [controller] = useState(() => createController({ profileId }));
   const isIdle = useStore(controller.store, ({ phase }) => phase === 'idle');
   const title = isIdle ? 'New recording' : `Listening to ${profileQuery.data?.name}`;
   return (
-    <BottomSheet title={title} onClose={goBack}>
+    <BottomSheet title={title} onClose={closeRoute}>
       <QueryState query={profileQuery}>
         {(profile) => <ProfileRecorder profile={profile} controller={controller} />}
       </QueryState>

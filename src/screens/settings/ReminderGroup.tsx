@@ -15,7 +15,7 @@ export function ReminderGroup(): ReactNode {
   const updatePreferences = useUpdatePreferences();
   return (
     <>
-      <ListGroup title="Memories" hasIcons>
+      <ListGroup title="Memories" footer="Only on the anniversary of a word." hasIcons>
         <SwitchRow
           icon="bell"
           label="Reminder"

@@ -44,7 +44,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon="archive"
           label="Export and import"
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
         <ListRow
           icon="trash"

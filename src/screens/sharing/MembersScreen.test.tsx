@@ -153,7 +153,7 @@ describe('a member', () => {
       await owner.sync.removeMember(profileId, member!.id);
     });
 
-    await pressButton('Remove from this phone');
+    await pressButton('Remove this copy');
 
     expect(await screen.findByText(/1 recording to name is only on this phone/)).toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe('a member', () => {
       services.network.setOnline(true);
     });
     await screen.findByText(/has removed you/);
-    await pressButton('Remove from this phone');
+    await pressButton('Remove this copy');
     expect(await screen.findByText(/Your changes to 1 word never reached them/)).toBeOnTheScreen();
 
     await pressButton('Remove copy');

@@ -28,7 +28,7 @@ function MemberGroups({ profile, members }: Family): ReactNode {
     {
       title: 'Members',
       footer:
-        'Members can listen, and add and edit words. Only the owner can invite people, or change or delete the profile.',
+        'Members can listen, and add and edit words. Only the owner can invite people, edit the profile or delete the journal.',
       rows: members.filter(({ status }) => status === 'accepted'),
     },
     { title: 'Invites', rows: members.filter(({ status }) => status === 'invited') },

@@ -77,7 +77,7 @@ export function AddWordScreen({
   return (
     <FormLoader
       title={TITLE}
-      notFoundTitle="This child isn’t here any more"
+      notFoundTitle="This journal isn’t here any more"
       query={useNewWordContext(profileId, draftId)}
     >
       {(context) => <AddWordForm {...context} />}

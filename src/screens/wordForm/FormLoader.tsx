@@ -1,8 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { goBack } from '@/components/navigation';
+import { GoBackButton } from '@/components/GoBackButton';
 import { QueryState } from '@/components/QueryState';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import type { ProfileSummary } from '@/domain/views';
@@ -38,9 +37,9 @@ export function FormLoader<Data extends { profile: ProfileSummary }>(
               <EmptyState
                 icon="lock"
                 title="This journal is read-only"
-                message="It’s no longer shared with you, so it can’t be changed. You can still listen."
+                message="It isn’t being shared with you right now, so it can’t be changed. You can still listen."
               >
-                <Button label="Go back" onPress={goBack} />
+                <GoBackButton />
               </EmptyState>,
             )
           : children(data)

@@ -37,7 +37,7 @@ export function VersionFields({ profile, childFormProps, extraFields }: Props): 
           name="childForm"
           label={`How ${profile.name} says it`}
           variant="childSmall"
-          placeholder="Spell it as it sounds"
+          placeholder="Like “lellow”"
           // The keyboard must not correct the spelling that the parent is trying to keep.
           autoCorrect={false}
           spellCheck={false}

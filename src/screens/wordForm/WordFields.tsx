@@ -29,7 +29,7 @@ export function WordFields({ profile }: { profile: ProfileSummary }): ReactNode 
             control={control}
             name="correctWord"
             label="The real word"
-            placeholder="What they mean by it"
+            placeholder="Like “yellow”"
             autoCapitalize="none"
             {...createNextKeyProps('meaning')}
           />,
@@ -38,7 +38,7 @@ export function WordFields({ profile }: { profile: ProfileSummary }): ReactNode 
             control={control}
             name="meaning"
             label="Meaning or note"
-            placeholder="Optional"
+            placeholder="Optional: the story behind it"
             multiline
           />,
         ]}
