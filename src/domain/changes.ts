@@ -54,6 +54,5 @@ export function getRecordedVersionId({ entity, recordId, action }: LocalChange):
   const { wordId, deletedAt, type, newMediaId, versionId } = action.fields;
   if (entity === 'version') return wordId && !deletedAt ? recordId : null;
   // The edit's own `audio` field looks the same for a trim, so its history event decides.
-  const isNewRecording = action.operation === 'upsert' && type === 'recordingReplaced';
-  return isNewRecording && newMediaId ? (versionId ?? null) : null;
+  return type === 'recordingReplaced' && newMediaId ? (versionId ?? null) : null;
 }

@@ -136,8 +136,9 @@ export async function uploadAllRecords(
     counts.completedCount = Math.min(counts.completedCount + batch.wordCount, counts.totalCount);
     batch = nextBatch;
   }
-  if (role === 'owner') {
-    // Without the tombstones, a phone that has been away could bring purged words back.
+  // Without the tombstones, a phone that has been away could bring purged words back. In a merge
+  // they would purge recordings of the server's copy that this device has never seen.
+  if (role === 'owner' && !isMerging) {
     const purges = await listTombstoneChanges(journal, profileId);
     await sendChanges(context, session, purges, { cursor: null, mode: 'restore' });
   }

@@ -16,7 +16,7 @@ import { requeueRejections } from './conflicts';
 import { excludeForeignRecords } from './foreignRecords';
 import { enqueueLostFiles } from './mediaQueue';
 import { changeColumns } from './pushQueue';
-import { applyRemotePurge } from './remotePurge';
+import { applyRemotePurge, dropSeenRecordingSnapshots } from './remotePurge';
 
 export interface PulledPage {
   records: PulledRecords;
@@ -117,6 +117,10 @@ export function storePulledPage(
   return writeAndReleaseMedia(journal, async (session) => {
     const state = await saveCursor(session, profileId, page.cursor);
     if (!state) return [];
+    if (state.hasChanges) {
+      const { mediaIds, purgedIds } = page.records;
+      await dropSeenRecordingSnapshots(session, profileId, [...mediaIds, ...purgedIds.media]);
+    }
     const pendingChanges: LocalChange[] = state.hasChanges
       ? await session
           .select(changeColumns)

@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import { getRecordedVersionId, type LocalChange } from '@/domain/changes';
 import { listMediaReferences, type MediaReference } from '@/domain/media';
@@ -16,6 +16,28 @@ import { copyUnderNewIds } from './reassignIds';
 interface PurgedIds {
   wordIds: string[];
   versionIds: string[];
+}
+
+/**
+ * A full upload queues the rejected snapshot of every recording of a purged record. Drops those of
+ * `mediaIds`, files that the server holds or held, so that only unseen ones re-create the record.
+ * The upload gave the record's tombstone a new revision, so it is never pulled ahead of these ids.
+ */
+export async function dropSeenRecordingSnapshots(
+  session: Session,
+  profileId: string,
+  mediaIds: string[],
+): Promise<void> {
+  await session
+    .delete(outbox)
+    .where(
+      and(
+        eq(outbox.profileId, profileId),
+        inArray(outbox.rejectionCode, ['word_purged', 'version_purged']),
+        eq(sql`action ->> 'operation'`, 'snapshot'),
+        isAmong(sql`action ->> '$.fields.newMediaId'`, mediaIds),
+      ),
+    );
 }
 
 /** Returns what the purge would take although this device has added or restored it since. */
