@@ -4,7 +4,7 @@ import type { LocalChange } from '@/domain/changes';
 import type { VersionInput, WordInput } from '@/domain/inputSchemas';
 import { JournalError } from '@/domain/JournalError';
 import { listMediaReferences } from '@/domain/media';
-import type { Timestamp, Version, Word } from '@/domain/types';
+import type { Authored, Timestamp, Version, Word } from '@/domain/types';
 import type { ProfileSummary } from '@/domain/views';
 
 import { isAmong } from './database/bulk';
@@ -42,6 +42,7 @@ export function buildVersionRecords(
   journal: Journal,
   word: Pick<Word, 'id' | 'profileId'>,
   input: VersionInput & { id: string; createdAt: Timestamp; type: 'created' | 'versionAdded' },
+  { authorId, authorName }: Authored = getAuthor(journal),
 ): Omit<WordRecords, 'words'> {
   const { id, childForm, heardOn, audio, createdAt, type } = input;
   const version: Version = {
@@ -54,7 +55,8 @@ export function buildVersionRecords(
     createdAt,
     updatedAt: createdAt,
     deletedAt: null,
-    ...getAuthor(journal),
+    authorId,
+    authorName,
   };
   const event = buildHistoryEvent(journal, word, {
     type,
@@ -62,7 +64,7 @@ export function buildVersionRecords(
     versionId: id,
     newValue: childForm,
   });
-  return { versions: [version], historyEvents: [event] };
+  return { versions: [version], historyEvents: [{ ...event, authorId, authorName }] };
 }
 
 export function buildWord(input: WordInput & Pick<Word, 'id' | 'profileId' | 'createdAt'>): Word {

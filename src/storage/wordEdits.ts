@@ -5,7 +5,6 @@ import type { HistoryEvent, Word } from '@/domain/types';
 
 import type { Session } from './database/Database';
 import { applyWordDeletion } from './deletion';
-import { buildHistoryEvent } from './history';
 import type { Journal } from './Journal';
 import { historyEvents } from './schema';
 import { editVersion } from './versions';
@@ -51,9 +50,12 @@ async function copyReplacementEvents(
         isNotNull(historyEvents.oldMediaId),
       ),
     );
-  return events.map(({ type, at, newValue, oldMediaId, newMediaId }) =>
-    buildHistoryEvent(journal, target, { type, at, newValue, oldMediaId, newMediaId }),
-  );
+  return events.map((event) => ({
+    ...event,
+    id: journal.cryptography.createId(),
+    wordId: target.id,
+    versionId: null,
+  }));
 }
 
 /**
@@ -72,12 +74,17 @@ export function mergeEditedWord(
     const sourceVersions = await selectLiveVersions(session, source.id);
     // `createdAt` breaks ties between versions of one day, so the copies keep their order.
     const copies = sourceVersions.reverse().map((version, index) =>
-      buildVersionRecords(journal, target, {
-        ...version,
-        id: journal.cryptography.createId(),
-        createdAt: journal.clock.getTime() + index,
-        type: 'versionAdded',
-      }),
+      buildVersionRecords(
+        journal,
+        target,
+        {
+          ...version,
+          id: journal.cryptography.createId(),
+          createdAt: journal.clock.getTime() + index,
+          type: 'versionAdded',
+        },
+        version,
+      ),
     );
     await applyWordChanges(journal, session, target.profileId, {
       created: {

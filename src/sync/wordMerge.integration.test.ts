@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/domain/calendarDate';
+import { listHistory } from '@/storage/history';
 import { purgeDeletedItem } from '@/storage/purge';
 import { updateVersion } from '@/storage/versions';
 import { mergeEditedWord } from '@/storage/wordEdits';
@@ -15,7 +16,7 @@ import {
 } from '../../test/sync/family';
 import { listCorrectWords, setUpSyncTests } from '../../test/sync/setUpSyncTests';
 
-const { openDevice, openOwner, advanceClocks } = setUpSyncTests();
+const { openDevice, openOwner, openFamily, advanceClocks } = setUpSyncTests();
 
 test.each([
   ['had synced', true],
@@ -56,4 +57,22 @@ test.each([
   ] as const) {
     expect(await hashFile(phone.journal, reference)).not.toBeNull();
   }
+});
+
+test("the owner's merge keeps the authors of the copied versions and recordings", async () => {
+  const { owner, member, profileId, wordId: targetId } = await openFamily();
+  const audio = await addRecording(member.journal);
+  const wordId = await addTestWord(member.journal, profileId, { correctWord: 'noodle', audio });
+  const { id: versionId } = (await getWordDetails(member.journal, wordId))!.currentVersion;
+  await updateVersion(member.journal, versionId, { audio: await addRecording(member.journal) });
+  await syncInOrder(member, owner);
+
+  await mergeEditedWord(owner.journal, { wordId, versionId, fields: {} }, targetId);
+  await syncInOrder(owner, member);
+
+  const { versions } = (await getWordDetails(member.journal, targetId))!;
+  const history = await listHistory(member.journal, targetId);
+  const ownTypes = history.filter(({ isOwn }) => isOwn).map(({ type }) => type);
+  expect(versions).toContainEqual(expect.objectContaining({ authorName: 'Grandma' }));
+  expect(ownTypes.sort()).toEqual(['recordingReplaced', 'versionAdded']);
 });
