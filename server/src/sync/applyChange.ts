@@ -1,6 +1,6 @@
 import type { Change, ChangeOf, ChangeResult, RejectionCode } from './changeSchemas.js';
 import { deleteRecord, purgeRecord, restoreRecord, restoreUnseenContent } from './deletion.js';
-import { createWrite, mergeFields } from './fieldMerge.js';
+import { createWrite, inferFieldClocks, mergeFields } from './fieldMerge.js';
 import {
   createRecord,
   getDeletion,
@@ -142,6 +142,10 @@ function mergeChange(
   const write = createWrite(record, change, now);
   const entries = 'fields' in change ? Object.entries(change.fields) : [];
   const values = Object.fromEntries(entries.filter(([field]) => !UNMERGED_FIELDS.has(field)));
+  if (change.operation === 'upsert' && isDeletable(record)) {
+    const events = records.listEvents(record.rootId).map(({ data }) => data);
+    inferFieldClocks(record, Object.keys(values), events);
+  }
   const holdsValues = mergeFields(record, values, write);
   if (change.operation === 'upsert' && 'audio' in values) record.mergeState.audioEditEpoch = epoch;
   // A losing change gets a new revision too, so that its device pulls the winner.

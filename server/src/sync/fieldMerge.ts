@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Change } from './changeSchemas.js';
-import type { FieldClock, MergeableRecord } from './storedRecord.js';
+import type { RecordOf } from './recordSchemas.js';
+import type { DeletableRecord, FieldClock, MergeableRecord } from './storedRecord.js';
 
 /** The clock that a change gives to the fields it wins. */
 export interface Write extends FieldClock {
@@ -19,6 +20,33 @@ export function createWrite(record: MergeableRecord, change: Change, now: number
 function getFieldClock({ mergeState }: MergeableRecord, field: string): FieldClock {
   const { clocks, createTimestamp } = mergeState;
   return clocks?.[field] ?? { timestamp: createTimestamp, recordUpdatedAt: createTimestamp };
+}
+
+function getEditedField({ type, field }: RecordOf<'historyEvent'>): string | null {
+  if (type === 'photoChanged') return 'photoMediaId';
+  return type === 'recordingReplaced' || field === 'trim' ? 'audio' : field;
+}
+
+/**
+ * A record that was edited before its upload is created with one timestamp for all its fields.
+ * Gives each of `fields` that has no clock yet the time of its last history event, or `createdAt`.
+ */
+export function inferFieldClocks(
+  { data, mergeState }: DeletableRecord,
+  fields: string[],
+  events: RecordOf<'historyEvent'>[],
+): void {
+  const { createTimestamp } = mergeState;
+  const recordEvents = events.filter(({ versionId, wordId }) => (versionId ?? wordId) === data.id);
+  for (const field of fields) {
+    const editedAt = recordEvents
+      .filter((event) => getEditedField(event) === field)
+      .reduce((latest, { at }) => Math.max(latest, at), data.createdAt);
+    (mergeState.clocks ??= {})[field] ??= {
+      timestamp: Math.min(editedAt, createTimestamp),
+      recordUpdatedAt: createTimestamp,
+    };
+  }
 }
 
 function hasValue(record: MergeableRecord, field: string, value: unknown): boolean {

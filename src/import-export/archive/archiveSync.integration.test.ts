@@ -8,7 +8,12 @@ import { getWordDetails } from '@/storage/wordQueries';
 import { updateWord } from '@/storage/words';
 
 import { dumpJournal, exportBytes, importBytes } from '../../../test/support/archives';
-import { addTestVersion, addTestWord, openTestJournal } from '../../../test/support/journal';
+import {
+  addTestProfile,
+  addTestVersion,
+  addTestWord,
+  openTestJournal,
+} from '../../../test/support/journal';
 import { createTestStorageServices } from '../../../test/support/storageServices';
 import {
   addPhoto,
@@ -20,7 +25,7 @@ import {
 import { listCorrectWords, setUpSyncTests } from '../../../test/sync/setUpSyncTests';
 import type { TestDevice } from '../../../test/sync/TestDevice';
 
-const { openDevice, openOwner, openFamily } = setUpSyncTests();
+const { openDevice, openOwner, openFamily, advanceClocks } = setUpSyncTests();
 
 async function expectSameJournal(first: TestDevice, second: TestDevice) {
   expect(await readContent(second)).toEqual(await readContent(first));
@@ -170,6 +175,33 @@ describe('recovery on a phone that has edited an imported archive', () => {
     expect((await readContent(phone)).words).toEqual([]);
     expect(phone.status.waitingCount).toBe(0);
   });
+});
+
+test('copies that diverged before either synced keep the latest edit of each field', async () => {
+  const [owner, phone] = [await openDevice(), await openDevice()];
+  const profileId = await addTestProfile(owner.journal);
+  const wordId = await addTestWord(owner.journal, profileId);
+  const versionId = (await getWordDetails(owner.journal, wordId))!.currentVersion.id;
+  await importBytes(phone.journal, await exportBytes(owner.journal, profileId));
+  const audio = await addRecording(phone.journal);
+  await updateWord(phone.journal, wordId, { correctWord: 'noodle', meaning: 'dinner' });
+  await updateVersion(phone.journal, versionId, { audio });
+  await advanceClocks(1000);
+  await updateWord(owner.journal, wordId, { correctWord: 'pasta' });
+  await updateVersion(owner.journal, versionId, { childForm: 'basketti' });
+
+  owner.verifySubscription('active');
+  await owner.sync.syncNow();
+  await connectOwnerPhone(owner, phone);
+  await phone.sync.setProfileConsent(profileId, true);
+  await syncInOrder(phone, owner);
+
+  expect(await getWordDetails(owner.journal, wordId)).toMatchObject({
+    correctWord: 'pasta',
+    meaning: 'dinner',
+    currentVersion: { childForm: 'basketti', audio },
+  });
+  await expectSameJournal(owner, phone);
 });
 
 test('a file that only an archive still has reaches the family', async () => {
