@@ -24,7 +24,10 @@ export interface RecoveryResult {
 export interface AccountActions {
   /** Creates a new account after `turnedOff` or `disconnected`. A first subscription needs no call. */
   turnOn(): Promise<void>;
-  /** Connects this phone to an existing account. Other local profiles then await consent. */
+  /**
+   * Connects this phone to an existing account. Other local profiles then await consent. The
+   * previous account is deleted if only this phone used it.
+   */
   recover(recoveryCode: string): Promise<RecoveryResult>;
   /** Answers `awaitingConsent`, or reverses `keptLocal`. */
   setProfileConsent(profileId: string, isUploadAllowed: boolean): Promise<void>;
@@ -36,7 +39,7 @@ export interface AccountActions {
   listPhones(): Promise<ConnectedPhone[]>;
   disconnectPhone(phoneId: string): Promise<void>;
   acknowledgePhoneReview(): Promise<void>;
-  /** Deletes everything that the account stores and turns sync off. The local journal stays. */
+  /** Downloads what the account stores, deletes it there and turns sync off. */
   deleteCloudData(): Promise<void>;
 }
 

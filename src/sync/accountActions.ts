@@ -1,15 +1,20 @@
-import { connectAccount, turnOffAccount, updateAccount } from '@/storage/sync/account';
+import { connectAccount, updateAccount } from '@/storage/sync/account';
 import { addOwnedProfiles, setProfileConsent } from '@/storage/sync/enrollment';
 import { reassignProfileId } from '@/storage/sync/reassignIds';
 
-import { createAccount, fetchProfileList } from './accountTasks';
+import { deleteAccountIfRedundant, deleteCloudData } from './accountDeletion';
+import { createAccount, fetchPhoneList, fetchProfileList } from './accountTasks';
 import { sendRequest } from './api';
 import type { RunAction, SyncContext } from './SyncContext';
 import type { AccountActions, RecoveryResult } from './SyncEngine';
 import { SyncError } from './SyncError';
-import { requireOwner } from './syncState';
+import { requireOwner, type SyncState } from './syncState';
 
-async function recoverAccount(context: SyncContext, recoveryCode: string): Promise<RecoveryResult> {
+async function recoverAccount(
+  context: SyncContext,
+  { owner }: SyncState,
+  recoveryCode: string,
+): Promise<RecoveryResult> {
   const { journal, services, credentials, freshness } = context;
   const body = { deviceName: services.device.getName(), recoveryCode };
   const { data } = await sendRequest(context, null, (client) =>
@@ -18,6 +23,7 @@ async function recoverAccount(context: SyncContext, recoveryCode: string): Promi
   const { token, authorId } = data;
   const profiles = await fetchProfileList(context, token);
   const isLapsed = profiles.some((profile) => profile.isLapsed);
+  if (owner && owner.authorId !== authorId) await deleteAccountIfRedundant(context, owner.token);
 
   await credentials.setOwner({ token, authorId, recoveryCode: null });
   const state = isLapsed ? 'lapsed' : 'connected';
@@ -40,7 +46,8 @@ export function createAccountActions(runAction: RunAction, runQuery: RunAction):
         }
         if (!owner) await createAccount(context);
       }),
-    recover: (recoveryCode) => runAction((context) => recoverAccount(context, recoveryCode)),
+    recover: (recoveryCode) =>
+      runAction((context, state) => recoverAccount(context, state, recoveryCode)),
     setProfileConsent: (profileId, isUploadAllowed) =>
       runAction(({ journal }) => setProfileConsent(journal, profileId, isUploadAllowed)),
     syncUnderNewId: (profileId) =>
@@ -64,12 +71,7 @@ export function createAccountActions(runAction: RunAction, runQuery: RunAction):
         if (owner) await credentials.setOwner({ ...owner, recoveryCode: null });
       }),
     listPhones: () =>
-      runQuery(async (context, state) => {
-        const { data } = await sendRequest(context, requireOwner(state).token, (client) =>
-          client.GET('/sessions'),
-        );
-        return data.sessions;
-      }),
+      runQuery(async (context, state) => fetchPhoneList(context, requireOwner(state).token)),
     disconnectPhone: (id) =>
       runAction(async (context, state) => {
         await sendRequest(context, requireOwner(state).token, (client) =>
@@ -78,13 +80,6 @@ export function createAccountActions(runAction: RunAction, runQuery: RunAction):
       }),
     acknowledgePhoneReview: () =>
       runAction(({ journal }) => updateAccount(journal, { isPhoneReviewNeeded: false })),
-    deleteCloudData: () =>
-      runAction(async (context, state) => {
-        await sendRequest(context, requireOwner(state).token, (client) =>
-          client.DELETE('/account'),
-        );
-        await turnOffAccount(context.journal);
-        await context.credentials.setOwner(null);
-      }),
+    deleteCloudData: () => runAction(deleteCloudData),
   };
 }

@@ -44,6 +44,13 @@ export async function fetchProfileList(
   );
 }
 
+export async function fetchPhoneList(
+  context: SyncContext,
+  token: string,
+): Promise<Schemas['SessionSummary'][]> {
+  return (await sendRequest(context, token, (client) => client.GET('/sessions'))).data.sessions;
+}
+
 export async function createAccount(context: SyncContext): Promise<void> {
   const body = {
     deviceName: context.services.device.getName(),

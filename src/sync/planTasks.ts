@@ -15,7 +15,12 @@ import {
 import type { SyncContext } from './SyncContext';
 import { hasErrorCode } from './SyncError';
 import { endMembership, syncRecords } from './syncProfile';
-import { isJoinedAndListening, type ProfileSession, type SyncState } from './syncState';
+import {
+  isJoinedAndListening,
+  readSyncState,
+  type ProfileSession,
+  type SyncState,
+} from './syncState';
 import { transferMedia } from './transferMedia';
 
 export interface SyncTask {
@@ -153,4 +158,14 @@ export function planTasks(context: SyncContext, state: SyncState): SyncTask[] {
     ...profileTasks.filter(({ kind }) => kind === 'records'),
     ...profileTasks.filter(({ kind }) => kind === 'media'),
   ];
+}
+
+/** Runs the local and account tasks inside an action, and returns the resulting state. */
+export async function runAccountTasks(context: SyncContext): Promise<SyncState> {
+  for (;;) {
+    const state = await readSyncState(context.journal, context.credentials);
+    const [task] = planTasks(context, state);
+    if (task?.kind !== 'local' && task?.kind !== 'account') return state;
+    await task.run();
+  }
 }

@@ -5,7 +5,7 @@ import { reassignProfileId } from '@/storage/sync/reassignIds';
 import { deleteMember, fetchProfileList } from './accountTasks';
 import { requireServerUrl, sendRequest } from './api';
 import { createSecret } from './credentials';
-import { planTasks } from './planTasks';
+import { runAccountTasks } from './planTasks';
 import type { RunAction, SyncContext } from './SyncContext';
 import type { Invite, SharingActions } from './SyncEngine';
 import { hasErrorCode, SyncError } from './SyncError';
@@ -34,13 +34,7 @@ async function getOwnInviteKey({ journal }: SyncContext, code: string): Promise<
 /** Runs the account's tasks and then the profile's records, so that the server knows the profile. */
 async function uploadProfile(context: SyncContext, profileId: string): Promise<ProfileSession> {
   for (;;) {
-    const state = await readSyncState(context.journal, context.credentials);
-    const [task] = planTasks(context, state);
-    if (task?.kind === 'local' || task?.kind === 'account') {
-      await task.run();
-      continue;
-    }
-    const session = requireSession(state, profileId);
+    const session = requireSession(await runAccountTasks(context), profileId);
     if (session.profile.uploadedWordId === null) return session;
     await syncRecords(context, session);
   }

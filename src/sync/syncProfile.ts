@@ -57,7 +57,10 @@ async function handleRefusal(
   throw error;
 }
 
-/** Pushes and then pulls the profile's records. Returns whether any record arrived or left. */
+/**
+ * Pushes and then pulls the profile's records. Returns false if the profile was already current: no
+ * record arrived or left, and the server refused nothing.
+ */
 export async function syncRecords(context: SyncContext, session: ProfileSession): Promise<boolean> {
   const { profileId, uploadedWordId, hasSendableChanges } = session.profile;
   const { pulledProfileIds } = context.freshness;
@@ -74,6 +77,6 @@ export async function syncRecords(context: SyncContext, session: ProfileSession)
     pulledProfileIds.delete(profileId);
     await handleRefusal(context, session, error);
     pulledProfileIds.add(profileId);
-    return false;
+    return true;
   }
 }

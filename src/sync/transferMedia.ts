@@ -7,6 +7,7 @@ import {
   storeTransferOutcomes,
   type MediaTransfer,
   type TransferOutcome,
+  type TransferScope,
 } from '@/storage/sync/mediaQueue';
 
 import {
@@ -122,10 +123,11 @@ async function transferFile(
 export async function transferMedia(
   context: SyncContext,
   session: ProfileSession,
+  scope: TransferScope = 'all',
 ): Promise<number> {
   const { journal } = context;
   const { profileId } = session.profile;
-  const transfers = await listReadyTransfers(journal, profileId, BATCH_FILE_COUNT);
+  const transfers = await listReadyTransfers(journal, profileId, BATCH_FILE_COUNT, scope);
   const outcomes: (TransferOutcome & MediaTransfer)[] = [];
   const errors: unknown[] = [];
   await pMap(

@@ -76,7 +76,7 @@ export function RecoverScreen(): ReactNode {
       {(initialAccountState === 'connected' || initialAccountState === 'lapsed') && (
         <Notice
           tone="warning"
-          message="This phone already has a backup. Another code switches it to that one, so first make sure you’ve saved your current code."
+          message="This phone already has a backup. Another code switches it to that one, and your journals stay on this phone. The current backup is deleted, unless someone else uses it or sync is paused. Then only its own code opens it, so make sure you’ve saved that."
         />
       )}
       <ListGroup footer="Lost it? Get a new one under Sync on a phone that’s still connected.">

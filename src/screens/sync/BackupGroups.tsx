@@ -9,13 +9,17 @@ import { formatCount } from '@/domain/formatting';
 import { useSyncMutation, useSyncStatusReader } from '@/hooks/useSync';
 import type { SyncStatus } from '@/sync/SyncStatus';
 
+/** Warns only of what the deletion cannot download first. */
 function describeCloudDeletion({ phase, profiles }: SyncStatus): string {
   const message =
     'This deletes your backup and stops sharing. What’s on this phone stays, and so do the copies on your family’s phones. It can’t be undone.';
-  const incomingFileCount = profiles
-    .filter(({ role }) => role === 'owner')
-    .reduce((total, profile) => total + profile.incomingFileCount, 0);
-  if (incomingFileCount > 0) {
+  const ownedProfiles = profiles.filter(({ role }) => role === 'owner');
+  const incomingFileCount = ownedProfiles.reduce(
+    (total, profile) => total + profile.incomingFileCount,
+    0,
+  );
+  // A phone that is up to date only waits for files that the server lacks too.
+  if (incomingFileCount > 0 && (phase === 'lapsed' || phase === 'upToDate')) {
     const files = formatCount(
       incomingFileCount,
       'recording or photo hasn’t',
@@ -23,9 +27,12 @@ function describeCloudDeletion({ phase, profiles }: SyncStatus): string {
     );
     return `${message}\n\n${files} reached this phone yet, and never would.`;
   }
-  return phase === 'upToDate'
-    ? message
-    : `${message}\n\nThis phone may be behind. Words that are only in the backup would be lost.`;
+  const hasUnsyncedProfile = ownedProfiles.some(
+    ({ state }) => state === 'awaitingConsent' || state === 'keptLocal',
+  );
+  return phase === 'lapsed' || hasUnsyncedProfile
+    ? `${message}\n\nThis phone may be behind. Words that are only in the backup would be lost.`
+    : `${message}\n\nAnything that’s only in the backup is saved to this phone first.`;
 }
 
 /** What the owner of a connected or lapsed account can manage. */

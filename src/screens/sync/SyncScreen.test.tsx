@@ -153,6 +153,13 @@ test('deleting the cloud data keeps the local journal and turns sync off', async
   });
 });
 
+test('deleting the cloud data says that the backup is downloaded first', async () => {
+  await renderOwner();
+  await pressButton('Delete my cloud data');
+
+  expect(await screen.findByText(/is saved to this phone first/)).toBeOnTheScreen();
+});
+
 test('deleting the cloud data while offline says that it did not happen', async () => {
   const { services, sync } = await renderOwner();
   await act(async () => services.network.setOnline(false));

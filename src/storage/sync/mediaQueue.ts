@@ -24,17 +24,23 @@ export type TransferOutcome =
   | { status: 'rejected'; code: string }
   | { status: 'failed' };
 
+/** `stored` leaves out the files that the server lacks. */
+export type TransferScope = 'all' | 'stored';
+
 /** Returns uploads before downloads and new files before old ones. Failing files go last. */
 export async function listReadyTransfers(
   journal: Journal,
   profileId: string,
   maxCount: number,
+  scope: TransferScope,
 ): Promise<MediaTransfer[]> {
   const rows = await journal.database.read((session) =>
     session.values<[string, MediaKind, number]>(sql`
       select media_id, kind,
         exists (select 1 from server_media m where m.profile_id = t.profile_id and m.media_id = t.media_id)
+          as is_on_server
       from media_transfers t where profile_id = ${profileId} and ${sql.raw(IS_TRANSFER_READY)}
+        ${sql`and is_on_server`.if(scope === 'stored')}
       order by failure_count, direction desc, rowid desc limit ${maxCount}
     `),
   );
