@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import dayjs from 'dayjs';
 
-import { pickFile, saveSharedFile } from '../support/archive';
-import { pressButton } from '../support/pressButton';
-import { getButton, recordTake } from '../support/recording';
+import { pickFile, saveSharedFile } from '../support/files';
+import { getButton, pressButton } from '../support/pressButton';
+import { recordTake } from '../support/recording';
 import {
   enterRecoveryCode,
   joinAs,
@@ -11,38 +11,31 @@ import {
   saveRecoveryCode,
   test,
 } from '../support/syncFixtures';
-import { fillWord } from '../support/wordForms';
+import { saveWord } from '../support/wordForms';
+import { createChild } from '../support/wordList';
 
 test.use({ viewport: { width: 375, height: 667 }, deviceScaleFactor: 1 });
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-async function saveChild(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await pressButton(page, 'Save');
-  await pressButton(page, new RegExp(`^${name}`));
-}
-
-async function saveWord(page: Page, childForm: string, correctWord: string) {
-  await fillWord(page, childForm, correctWord);
-  await pressButton(page, 'Save');
+async function saveListedWord(page: Page, childForm: string, correctWord: string) {
+  await saveWord(page, childForm, correctWord);
   await expect(getButton(page, new RegExp(`^${childForm}, ${correctWord}`))).toBeVisible();
 }
 
 async function addWordsBeyondFreeLimit(page: Page) {
-  await pressButton(page, 'Create');
-  await saveChild(page, 'Mila');
+  await createChild(page);
   await recordTake(page, 'Record', 1);
   await pressButton(page, 'Keep');
-  await saveWord(page, 'pasketti', 'spaghetti');
+  await saveListedWord(page, 'pasketti', 'spaghetti');
   const words = { nana: 'banana', wawa: 'water', guck: 'duck', lellow: 'yellow' };
   for (const [childForm, correctWord] of Object.entries(words)) {
     await pressButton(page, 'Add word');
-    await saveWord(page, childForm, correctWord);
+    await saveListedWord(page, childForm, correctWord);
   }
   await pressButton(page, 'Add word');
   await pressButton(page, /^Buy Unlimited words/);
-  await saveWord(page, 'efalent', 'elephant');
+  await saveListedWord(page, 'efalent', 'elephant');
 }
 
 async function addVersion(page: Page) {
@@ -60,7 +53,9 @@ async function importSecondChild(page: Page) {
   await pressButton(page, 'Back');
   await pressButton(page, 'Add profile');
   await pressButton(page, /^Buy Extra profiles/);
-  await saveChild(page, 'Otto');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Otto');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Otto/);
   await pressButton(page, 'Import a list');
   await page
     .getByRole('textbox', { name: /^Your list/ })
@@ -100,7 +95,7 @@ async function joinAndAddWord(page: Page, inviteMessage: string) {
   await joinAs(page, 'Grandma');
   await expect(getButton(page, /^efalent, elephant/)).toBeVisible();
   await pressButton(page, 'Add word');
-  await saveWord(page, 'goggy', 'dog');
+  await saveListedWord(page, 'goggy', 'dog');
 }
 
 async function deleteAndRestoreWord(page: Page) {
