@@ -11,7 +11,7 @@ import {
   type StoreEntitlements,
 } from '@/services/billing/Billing';
 import type { StorageServices } from '@/services/Services';
-import { readStoredValue } from '@/storage/preferences';
+import { readStoredValue } from '@/storage/readStoredValue';
 
 const STATE_KEY = 'dev.billing';
 

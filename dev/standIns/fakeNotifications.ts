@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Notifications } from '@/services/notifications/Notifications';
 import type { StorageServices } from '@/services/Services';
-import { readStoredValue } from '@/storage/preferences';
+import { readStoredValue } from '@/storage/readStoredValue';
 
 const STATE_KEY = 'dev.notifications';
 const IOS_PENDING_LIMIT = 64;

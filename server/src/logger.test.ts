@@ -6,10 +6,10 @@ import {
   createOwner,
   createRandomHex,
   Device,
-  readAllTables,
   recoverSession,
   useTestInstance,
 } from '../test/client.js';
+import { readAllTables } from '../test/database.js';
 
 let log = '';
 const server = useTestInstance({

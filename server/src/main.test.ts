@@ -8,11 +8,10 @@ import {
   createOwner,
   describeResponse,
   Device,
-  holdProfileLock,
   useTestInstance,
-  waitForBlockedQueries,
   type Owner,
 } from '../test/client.js';
+import { holdProfileLock, waitForBlockedQueries } from '../test/database.js';
 
 /** Provides the database and the test data. The processes under test run the production entry. */
 const server = useTestInstance();
@@ -103,11 +102,11 @@ describe('one process', () => {
   it('answers 503 and stores nothing when a push loses its connection', async () => {
     const device = (await startProcess()).connectDevice(owner);
     const word = createWord();
-    const release = await holdProfileLock(owner);
+    const releaseLock = await holdProfileLock(owner);
     const outcome = device.requestPush([word]).then(describeResponse);
     await waitForBlockedQueries(server, 1);
     await terminateConnections();
-    await release();
+    await releaseLock();
     expect(await outcome).toBe('503 unavailable');
     expect(await device.findRecord(word)).toBeUndefined();
   });
@@ -115,12 +114,12 @@ describe('one process', () => {
   it('finishes an open push on SIGTERM, then exits with status 0', async () => {
     const { child, exitCode, url, connectDevice } = await startProcess();
     const { disconnectReasons } = await owner.openSocket(url);
-    const release = await holdProfileLock(owner);
+    const releaseLock = await holdProfileLock(owner);
     const outcome = connectDevice(owner).requestPush([createWord()]).then(describeResponse);
     await waitForBlockedQueries(server, 1);
     child.kill('SIGTERM');
     await expect.poll(() => disconnectReasons).toEqual(['transport close']);
-    await release();
+    await releaseLock();
     expect(await outcome).toBe('200');
     expect(await exitCode).toBe(0);
   });

@@ -31,6 +31,10 @@ export function createWord(fields: object = {}) {
   return createChange('word', { ...defaults, createdAt: CREATED_AT, ...fields });
 }
 
+export function createWords(length: number) {
+  return Array.from({ length }, () => createWord());
+}
+
 export function createVersion(word: TestChange, fields: object = {}) {
   const defaults = {
     wordId: word.recordId,

@@ -7,7 +7,7 @@ import { createPlaybackController } from './playbackController';
 
 const runPoll = () => jest.advanceTimersByTimeAsync(50);
 
-async function setUp() {
+async function setUpController() {
   const journal = await openTestJournal();
   const services = { ...createTestDeviceServices(), player: createTestPlayer() };
   const playback = createPlaybackController(journal, services);
@@ -31,7 +31,7 @@ async function setUp() {
 afterEach(() => jest.useRealTimers());
 
 test('the last of two quick taps decides what plays', async () => {
-  const { playback, player, toggle, first, second, getState } = await setUp();
+  const { playback, player, toggle, first, second, getState } = await setUpController();
   playback.toggle(first);
   await toggle(second);
 
@@ -40,7 +40,7 @@ test('the last of two quick taps decides what plays', async () => {
 });
 
 test('a paused item resumes where it was', async () => {
-  const { player, toggle, first } = await setUp();
+  const { player, toggle, first } = await setUpController();
   await toggle(first);
   player.update({ positionMs: 1200 });
   await runPoll();
@@ -52,7 +52,7 @@ test('a paused item resumes where it was', async () => {
 });
 
 test('a finished item replays from its start', async () => {
-  const { player, toggle, finishItem, first, getState } = await setUp();
+  const { player, toggle, finishItem, first, getState } = await setUpController();
   await toggle(first);
   player.update({ positionMs: 3000 });
   await finishItem();
@@ -63,7 +63,7 @@ test('a finished item replays from its start', async () => {
 });
 
 test('an item scrubbed to its end plays from its start', async () => {
-  const { playback, player, toggle, first } = await setUp();
+  const { playback, player, toggle, first } = await setUpController();
   playback.seek(first, 3000);
   await runPoll();
   await toggle(first);
@@ -71,7 +71,7 @@ test('an item scrubbed to its end plays from its start', async () => {
 });
 
 test('only the trim range plays', async () => {
-  const { player, toggle, first, getState } = await setUp();
+  const { player, toggle, first, getState } = await setUpController();
   await toggle({ id: 'trimmed', audio: { ...first.audio, trimStartMs: 500, trimEndMs: 2000 } });
   expect(player.state.positionMs).toBe(500);
 
@@ -85,7 +85,7 @@ test('only the trim range plays', async () => {
 });
 
 test('seeking an inactive item selects it without playing', async () => {
-  const { playback, player, toggle, first, second, getState } = await setUp();
+  const { playback, player, toggle, first, second, getState } = await setUpController();
   await toggle(first);
   playback.seek({ id: 'second', audio: { ...second.audio, trimStartMs: 500 } }, 700);
   await runPoll();
@@ -95,7 +95,7 @@ test('seeking an inactive item selects it without playing', async () => {
 });
 
 test('seeking a playing item keeps it playing', async () => {
-  const { playback, player, toggle, first } = await setUp();
+  const { playback, player, toggle, first } = await setUpController();
   await toggle(first);
   playback.seek(first, 2000);
   await runPoll();
@@ -103,13 +103,13 @@ test('seeking a playing item keeps it playing', async () => {
 });
 
 test('a bare media id plays and gets its duration from the file', async () => {
-  const { toggle, first, getState } = await setUp();
+  const { toggle, first, getState } = await setUpController();
   await toggle({ id: 'event', audio: { mediaId: first.audio.mediaId } });
   expect(getState()).toMatchObject({ isPlaying: true, fileDurationMs: 3000 });
 });
 
 test('a sequence plays its items, then each further page, then stops', async () => {
-  const { playback, finishItem, first, second, third, getState } = await setUp();
+  const { playback, finishItem, first, second, third, getState } = await setUpController();
   const loadMore = jest.fn().mockResolvedValueOnce([third]).mockResolvedValue([]);
   playback.playSequence('all', [first, second], loadMore);
   await runPoll();
@@ -124,7 +124,7 @@ test('a sequence plays its items, then each further page, then stops', async () 
 });
 
 test('a sequence skips missing files and reports them once', async () => {
-  const { playback, first, missing, getState } = await setUp();
+  const { playback, first, missing, getState } = await setUpController();
   const failures = new Set();
   playback.store.subscribe(({ failure }) => failure && failures.add(failure));
   playback.playSequence('all', [missing, missing, first]);
@@ -136,7 +136,7 @@ test('a sequence skips missing files and reports them once', async () => {
 
 test('a sequence gives up when the player refuses every item', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const { playback, player, first, getState } = await setUp();
+  const { playback, player, first, getState } = await setUpController();
   const play = jest.spyOn(player, 'play').mockImplementation(() => {
     throw new Error('Session activation failed');
   });
@@ -148,7 +148,7 @@ test('a sequence gives up when the player refuses every item', async () => {
 });
 
 test('a page that arrives after stop does not play', async () => {
-  const { playback, player, first } = await setUp();
+  const { playback, player, first } = await setUpController();
   playback.playSequence('all', [], async () => [first]);
   playback.stop();
   await runPoll();
@@ -156,7 +156,7 @@ test('a page that arrives after stop does not play', async () => {
 });
 
 test('playing another item ends the sequence', async () => {
-  const { playback, toggle, finishItem, first, second, third, getState } = await setUp();
+  const { playback, toggle, finishItem, first, second, third, getState } = await setUpController();
   playback.playSequence('all', [first, second]);
   await toggle(third);
   await finishItem();
@@ -164,7 +164,7 @@ test('playing another item ends the sequence', async () => {
 });
 
 test('a file in the download queue is reported as downloading', async () => {
-  const { journal, toggle, missing, getState } = await setUp();
+  const { journal, toggle, missing, getState } = await setUpController();
   const transfer = { ...missing.audio, kind: 'audio', direction: 'download' };
   const profileId = await addTestProfile(journal);
   await journal.database.write((session) =>
@@ -175,7 +175,7 @@ test('a file in the download queue is reported as downloading', async () => {
 });
 
 test('a player error is reported as unplayable', async () => {
-  const { player, toggle, first, getState } = await setUp();
+  const { player, toggle, first, getState } = await setUpController();
   await toggle(first);
   player.update({ outcome: 'failed' });
   await runPoll();
@@ -183,7 +183,7 @@ test('a player error is reported as unplayable', async () => {
 });
 
 test('a pause by the system shows as paused', async () => {
-  const { player, toggle, first, getState } = await setUp();
+  const { player, toggle, first, getState } = await setUpController();
   await toggle(first);
   player.update({ isPlaying: false });
   await jest.runAllTimersAsync();
@@ -191,7 +191,7 @@ test('a pause by the system shows as paused', async () => {
 });
 
 test('leaving the foreground stops playback', async () => {
-  const { services, playback, player, toggle, first, getState } = await setUp();
+  const { services, playback, player, toggle, first, getState } = await setUpController();
   playback.start();
   await toggle(first);
   services.appLifecycle.setState('inactive');

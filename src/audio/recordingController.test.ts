@@ -14,7 +14,7 @@ import {
 import { createRecordingController } from './recordingController';
 import { recoverRecordings } from './recoverRecordings';
 
-async function setUp({ hasStoredRecording = false } = {}) {
+async function setUpController({ hasStoredRecording = false } = {}) {
   const journal = await openTestJournal();
   const profileId = await addTestProfile(journal);
   const storedAudio = hasStoredRecording ? await addTestRecording(journal) : null;
@@ -44,7 +44,7 @@ beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined)
 afterEach(() => jest.useRealTimers());
 
 test('a stopped take is a draft with its file, duration and metered levels', async () => {
-  const { journal, recorder, controller, recordFor, getDrafts } = await setUp();
+  const { journal, recorder, controller, recordFor, getDrafts } = await setUpController();
   recorder.state.decibels = -160;
   await recordFor(500);
   recorder.state.decibels = 0;
@@ -58,14 +58,14 @@ test('a stopped take is a draft with its file, duration and metered levels', asy
 });
 
 test('a take without metering has no levels', async () => {
-  const { recorder, recordTake, getState } = await setUp();
+  const { recorder, recordTake, getState } = await setUpController();
   recorder.state.decibels = null;
   await recordTake(1000);
   expect(getState().draft.audio.levels).toBeNull();
 });
 
 test('recording stops playback and keeps the screen on until it ends', async () => {
-  const { services, playback, controller, recordFor } = await setUp();
+  const { services, playback, controller, recordFor } = await setUpController();
   await recordFor(1000);
   const releaseWakeLock = services.device.keepAwake.mock.results[0].value;
   expect(playback.stop).toHaveBeenCalled();
@@ -76,7 +76,7 @@ test('recording stops playback and keeps the screen on until it ends', async () 
 });
 
 test('the take ends by itself at 60 s', async () => {
-  const { recordFor, getState, getDraftDurations } = await setUp();
+  const { recordFor, getState, getDraftDurations } = await setUpController();
   await recordFor(70_000);
   expect(getState()).toMatchObject({ phase: 'idle', endReason: 'limitReached' });
   expect(await getDraftDurations()).toEqual([60_000]);
@@ -87,7 +87,7 @@ test.each([
   ['the app switcher', ({ appLifecycle }) => appLifecycle.setState('inactive')],
   ['backgrounding', ({ appLifecycle }) => appLifecycle.setState('background')],
 ])('%s ends the take and keeps it', async (_, interrupt) => {
-  const { services, recordFor, getState, getDrafts } = await setUp();
+  const { services, recordFor, getState, getDrafts } = await setUpController();
   await recordFor(2000);
   interrupt(services);
   await jest.advanceTimersByTimeAsync(5000);
@@ -98,7 +98,7 @@ test.each([
 });
 
 test('double taps on start and stop store one take', async () => {
-  const { controller, recorder, recordFor, getDraftDurations } = await setUp();
+  const { controller, recorder, recordFor, getDraftDurations } = await setUpController();
   controller.start();
   await recordFor(1000);
   await Promise.all([controller.stop('stopped'), controller.stop('interrupted')]);
@@ -108,7 +108,7 @@ test('double taps on start and stop store one take', async () => {
 });
 
 test('the permission prompt does not end the first take', async () => {
-  const { services, recorder, recordFor, getState } = await setUp();
+  const { services, recorder, recordFor, getState } = await setUpController();
   recorder.state.permission = 'undetermined';
   services.appLifecycle.setState('inactive');
   await recordFor(100);
@@ -118,7 +118,7 @@ test('the permission prompt does not end the first take', async () => {
 });
 
 test('a denied permission starts nothing', async () => {
-  const { recorder, recordFor, getState } = await setUp();
+  const { recorder, recordFor, getState } = await setUpController();
   Object.assign(recorder.state, { permission: 'undetermined', promptResult: 'denied' });
   await recordFor(100);
   expect(getState()).toMatchObject({ phase: 'idle', failure: 'permissionDenied' });
@@ -126,14 +126,14 @@ test('a denied permission starts nothing', async () => {
 });
 
 test('stopping while starting never opens the microphone', async () => {
-  const { controller, recorder } = await setUp();
+  const { controller, recorder } = await setUpController();
   controller.start();
   await controller.stop('interrupted');
   expect(recorder.state.takeCount).toBe(0);
 });
 
 test('an accidental take leaves no draft and no file', async () => {
-  const { journal, recordTake, getState, getDrafts } = await setUp();
+  const { journal, recordTake, getState, getDrafts } = await setUpController();
   await recordTake(100);
   expect(getState().failure).toBe('tooShort');
   expect(await getDrafts()).toEqual([]);
@@ -143,7 +143,7 @@ test('an accidental take leaves no draft and no file', async () => {
 
 describe('retake', () => {
   test('replaces the earlier take only once it is stored', async () => {
-    const { controller, recordFor, recordTake, getDraftDurations } = await setUp();
+    const { controller, recordFor, recordTake, getDraftDurations } = await setUpController();
     await recordTake(1000);
     await recordFor(2000);
     expect(await getDraftDurations()).toEqual([1000]);
@@ -153,7 +153,7 @@ describe('retake', () => {
   });
 
   test('keeps the earlier take when the recorder fails', async () => {
-    const { recorder, recordTake, getState, getDrafts } = await setUp();
+    const { recorder, recordTake, getState, getDrafts } = await setUpController();
     await recordTake(1000);
     recorder.state.stopError = new Error('Encoder error');
     await recordTake(2000);
@@ -163,7 +163,7 @@ describe('retake', () => {
   });
 
   test('keeps both takes when it is interrupted', async () => {
-    const { controller, recordFor, recordTake, getDraftDurations } = await setUp();
+    const { controller, recordFor, recordTake, getDraftDurations } = await setUpController();
     await recordTake(1000);
     await recordFor(2000);
     await controller.stop('interrupted');
@@ -171,7 +171,9 @@ describe('retake', () => {
   });
 
   test("leaves a version's file in place", async () => {
-    const { journal, storedAudio, recordTake } = await setUp({ hasStoredRecording: true });
+    const { journal, storedAudio, recordTake } = await setUpController({
+      hasStoredRecording: true,
+    });
     await recordTake(1000);
     const reference = { mediaId: storedAudio.mediaId, kind: 'audio' };
     expect(await getMediaUri(journal, reference)).not.toBeNull();
@@ -183,7 +185,8 @@ describe.each([
   ['writing the draft', (journal) => jest.spyOn(journal.database, 'write')],
 ])('when %s fails', (_, spyOnWrite) => {
   test('a retry stores the same take', async () => {
-    const { journal, controller, recordTake, getState, getDraftDurations } = await setUp();
+    const { journal, controller, recordTake, getState, getDraftDurations } =
+      await setUpController();
     spyOnWrite(journal).mockRejectedValueOnce(new Error('No space left on device'));
     await recordTake(1000);
     expect(getState().failure).toBe('saveFailed');
@@ -194,7 +197,7 @@ describe.each([
   });
 
   test('the next launch recovers the take as a draft', async () => {
-    const { journal, recorder, controller, recordFor, getDrafts } = await setUp();
+    const { journal, recorder, controller, recordFor, getDrafts } = await setUpController();
     await recordFor(1000);
     await journal.documents.writeBytes('Audio/recording-1.m4a', readAudioFixture('aac.m4a'));
     spyOnWrite(journal).mockRejectedValueOnce(new Error('No space left on device'));

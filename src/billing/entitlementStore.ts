@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { ProductId, PurchaseResult, StoreEntitlements } from '@/services/billing/Billing';
 import type { Services } from '@/services/Services';
-import { readStoredValue } from '@/storage/preferences';
 
+import { readStoredValue } from '@/storage/readStoredValue';
 import {
   entitlementCacheSchema,
   evaluateEntitlements,

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
+
 const TIME_SLICE_MS = 24;
 
 /** The user stopped a long operation. It has changed nothing. */
@@ -18,8 +20,7 @@ export function createYielder(signal?: AbortSignal): Yielder {
   let sliceStartTime = Date.now();
   return async () => {
     if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
-      // Awaiting a resolved promise is not enough: touches and frames need a macrotask.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       sliceStartTime = Date.now();
     }
     if (signal?.aborted) throw new CancelledError();

@@ -7,7 +7,7 @@ const UNSAFE_CHARACTERS =
 const WINDOWS_DEVICE_NAME =
   /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³]|conin\$|conout\$)(?= *(\.|$))/i;
 
-function truncateText(text: string, maxByteCount: number): string {
+function truncateToByteCount(text: string, maxByteCount: number): string {
   const bytes = new TextEncoder().encode(text);
   if (bytes.length <= maxByteCount) return text;
   // A character that was cut in half decodes to U+FFFD.
@@ -21,7 +21,7 @@ export function sanitizeFileName(text: string): string {
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
-  const name = truncateText(cleanText, MAX_NAME_BYTE_COUNT).replace(/[. ]+$/, '');
+  const name = truncateToByteCount(cleanText, MAX_NAME_BYTE_COUNT).replace(/[. ]+$/, '');
   return name.replace(WINDOWS_DEVICE_NAME, '$1_') || 'Untitled';
 }
 

@@ -5,8 +5,8 @@ import { subscribeToForeground } from '@/services/appState/subscribeToForeground
 import type { Services } from '@/services/Services';
 import { getToday, type Journal } from '@/storage/Journal';
 import { listAnniversaries } from '@/storage/memoryQueries';
-import { readStoredValue } from '@/storage/preferences';
 
+import { readStoredValue } from '@/storage/readStoredValue';
 import {
   buildReminder,
   getLastNotifiedOn,

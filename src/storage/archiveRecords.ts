@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { Draft, HistoryEvent, Profile, Version, Word } from '@/domain/types';
 
 import { insertRows, isAmong } from './database/bulk';
@@ -7,15 +8,7 @@ import type { Session } from './database/Database';
 import type { Journal } from './Journal';
 import { selectUnreferencedMediaIds } from './mediaFiles';
 import { NEWEST_VERSION_FIRST, versionColumns, wordColumns } from './records';
-import {
-  drafts,
-  historyEvents,
-  profiles,
-  syncedProfiles,
-  tombstones,
-  versions,
-  words,
-} from './schema';
+import { drafts, historyEvents, profiles, tombstones, versions, words } from './schema';
 
 const BATCH_WORD_COUNT = 50;
 
@@ -79,8 +72,7 @@ export async function forEachWordBundle(
   { profileId, wordIds }: { profileId: string; wordIds: string[] },
   visit: (bundle: WordBundle) => Promise<void>,
 ): Promise<void> {
-  for (let offset = 0; offset < wordIds.length; offset += BATCH_WORD_COUNT) {
-    const batchIds = wordIds.slice(offset, offset + BATCH_WORD_COUNT);
+  for (const batchIds of splitIntoBatches(wordIds, BATCH_WORD_COUNT)) {
     const bundles = await journal.database.read((session) =>
       selectWordBundles(session, profileId, batchIds),
     );
@@ -101,10 +93,6 @@ export async function selectParentIds(
     union all select id, null from ${tombstones} where id in candidates
   `);
   return new Map(rows);
-}
-
-export async function isProfileSynced(session: Session, profileId: string): Promise<boolean> {
-  return (await session.$count(syncedProfiles, eq(syncedProfiles.profileId, profileId))) > 0;
 }
 
 /** Inserts or replaces the profile record. It checks no limit and queues nothing for sync. */

@@ -2,6 +2,7 @@ import { desc, eq, lt } from 'drizzle-orm';
 
 import { DAY_MS } from '@/domain/calendarDate';
 import { MEDIA_DIRECTORY, MEDIA_EXTENSIONS } from '@/domain/media';
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { Timestamp } from '@/domain/types';
 
 import { createDraft } from './drafts';
@@ -26,8 +27,7 @@ const getMediaId = (fileName: string): string => fileName.replace(/\.[^.]*$/, ''
 async function listUnreferencedMediaPaths(journal: Journal): Promise<string[]> {
   const fileNames = await journal.documents.listFileNames(MEDIA_DIRECTORY);
   const paths: string[] = [];
-  for (let offset = 0; offset < fileNames.length; offset += BATCH_FILE_COUNT) {
-    const batch = fileNames.slice(offset, offset + BATCH_FILE_COUNT);
+  for (const batch of splitIntoBatches(fileNames, BATCH_FILE_COUNT)) {
     const unreferencedIds = await journal.database.read((session) =>
       selectUnreferencedMediaIds(session, batch.map(getMediaId)),
     );

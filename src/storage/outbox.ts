@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { ChangedFields, LocalChange, SyncEntity } from '@/domain/changes';
-import type { WordMediaReference } from '@/domain/media';
+import { listMediaReferences, type WordMediaReference } from '@/domain/media';
 import type { HistoryEvent, Profile, Version, Word } from '@/domain/types';
 
 import { insertRows, isAmong } from './database/bulk';
@@ -16,6 +16,10 @@ export interface QueuedWork {
   media?: WordMediaReference[];
 }
 
+export async function isProfileSynced(session: Session, profileId: string): Promise<boolean> {
+  return (await session.$count(syncedProfiles, eq(syncedProfiles.profileId, profileId))) > 0;
+}
+
 /** Queues the result of `createWork` for the server. Does nothing for a profile that does not sync. */
 export async function enqueueWork(
   journal: Journal,
@@ -23,12 +27,7 @@ export async function enqueueWork(
   profileId: string,
   createWork: () => QueuedWork,
 ): Promise<void> {
-  const syncedProfile = await session
-    .select({ profileId: syncedProfiles.profileId })
-    .from(syncedProfiles)
-    .where(eq(syncedProfiles.profileId, profileId))
-    .get();
-  if (!syncedProfile) return;
+  if (!(await isProfileSynced(session, profileId))) return;
 
   const { changes, media = [] } = createWork();
   const outboxRows = changes.map((change) => ({
@@ -73,10 +72,17 @@ export function createUpsertChange(
   return { entity, recordId, wordId, updatedAt, action: { operation: 'upsert', fields } };
 }
 
-export function createProfileChange(profile: Profile): LocalChange {
-  const { name, birthDate, color, avatarMediaId, createdAt } = profile;
-  const fields = { name, birthDate, color, avatarMediaId, createdAt };
-  return createUpsertChange('profile', profile, null, fields);
+/** Queues the changed `fields` of a profile record, and its avatar if that is among them. */
+export function enqueueProfileEdit(
+  journal: Journal,
+  session: Session,
+  profile: Pick<Profile, 'id' | 'updatedAt'>,
+  fields: Partial<Profile>,
+): Promise<void> {
+  return enqueueWork(journal, session, profile.id, () => ({
+    changes: [createUpsertChange('profile', profile, null, fields)],
+    media: listMediaReferences({ profiles: [{ avatarMediaId: fields.avatarMediaId ?? null }] }),
+  }));
 }
 
 function createWordChange(word: Word): LocalChange {

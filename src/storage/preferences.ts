@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { authorNameSchema, calendarDateSchema } from '@/domain/inputSchemas';
 import { WORD_SORTS } from '@/domain/views';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
+import { readStoredValue } from './readStoredValue';
 
 const PREFERENCES_KEY = 'preferences';
 
@@ -26,21 +27,6 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export interface PreferenceStore extends Omit<StoreApi<Preferences>, 'setState'> {
   /** Changes the state only after the write has succeeded. */
   update(changes: Partial<Preferences>): Promise<void>;
-}
-
-/** Returns the JSON value under `key`, or null when it is missing or does not match `schema`. */
-export async function readStoredValue<Value>(
-  keyValueStore: KeyValueStore,
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<Value | null> {
-  const text = await keyValueStore.getItem(key);
-  if (text === null) return null;
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }
 
 export async function loadPreferences(keyValueStore: KeyValueStore): Promise<PreferenceStore> {

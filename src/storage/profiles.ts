@@ -10,7 +10,7 @@ import type { ProfileSummary } from '@/domain/views';
 import type { Session } from './database/Database';
 import { getNextUpdatedAt, getToday, type Journal } from './Journal';
 import { writeAndReleaseMedia } from './mediaFiles';
-import { createUpsertChange, enqueueWork } from './outbox';
+import { enqueueProfileEdit } from './outbox';
 import { findProfile, requireProfile } from './profileQueries';
 import { drafts, historyEvents, profiles, tombstones, versions, words } from './schema';
 import { assertCanAddProfile, requireWritableProfile } from './writeRules';
@@ -53,10 +53,7 @@ export function updateProfile(
       .update(profiles)
       .set({ ...fields, updatedAt })
       .where(eq(profiles.id, profileId));
-    await enqueueWork(journal, session, profileId, () => ({
-      changes: [createUpsertChange('profile', { id: profileId, updatedAt }, null, fields)],
-      media: listMediaReferences({ profiles: [{ avatarMediaId: fields.avatarMediaId ?? null }] }),
-    }));
+    await enqueueProfileEdit(journal, session, { id: profileId, updatedAt }, fields);
     return 'avatarMediaId' in fields ? listMediaReferences({ profiles: [profile] }) : [];
   });
 }

@@ -10,16 +10,20 @@ import { historyEvents } from './schema';
 import { editVersion } from './versions';
 import { applyWordChanges, buildVersionRecords, requireWritableWord } from './wordChanges';
 import { selectLiveVersions } from './wordQueries';
-import { absorbWordDetails, editWord } from './words';
+import { mergeWordDetails, editWord } from './words';
 
 /** The changed fields of a word and of the version that its form showed. */
-export interface WordEdit {
+export interface WordFormEdit {
   wordId: string;
   versionId: string;
   fields: Partial<WordWithVersionInput>;
 }
 
-async function applyWordEdit(journal: Journal, session: Session, edit: WordEdit): Promise<void> {
+async function applyWordEdit(
+  journal: Journal,
+  session: Session,
+  edit: WordFormEdit,
+): Promise<void> {
   const { correctWord, meaning, photoMediaId, ...versionFields } = edit.fields;
   const { word } = await requireWritableWord(session, edit.wordId);
   await editWord(journal, session, word, { correctWord, meaning, photoMediaId });
@@ -29,7 +33,7 @@ async function applyWordEdit(journal: Journal, session: Session, edit: WordEdit)
   }
 }
 
-export function saveWordEdit(journal: Journal, edit: WordEdit): Promise<void> {
+export function saveWordEdit(journal: Journal, edit: WordFormEdit): Promise<void> {
   return journal.database.write((session) => applyWordEdit(journal, session, edit));
 }
 
@@ -64,7 +68,7 @@ async function copyReplacementEvents(
  */
 export function mergeEditedWord(
   journal: Journal,
-  edit: WordEdit,
+  edit: WordFormEdit,
   targetWordId: string,
 ): Promise<void> {
   return journal.database.write(async (session) => {
@@ -95,7 +99,7 @@ export function mergeEditedWord(
         ],
       },
     });
-    await absorbWordDetails(journal, session, target, source);
+    await mergeWordDetails(journal, session, target, source);
     await applyWordDeletion(journal, session, source.id);
   });
 }

@@ -1,6 +1,7 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { VersionInput } from '@/domain/inputSchemas';
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { CalendarDate, Timestamp, Word } from '@/domain/types';
 
 import { isAmong } from './database/bulk';
@@ -144,9 +145,10 @@ export async function storeImportedWords(
   // Rising times that end now keep the list's order among words and versions of the same date.
   const versionCount = importedWords.reduce((count, word) => count + word.versions.length, 0);
   let createdAt = journal.clock.getTime() - versionCount;
-  for (let offset = 0; offset < importedWords.length; offset += WRITE_BATCH_WORD_COUNT) {
-    const batch = importedWords.slice(offset, offset + WRITE_BATCH_WORD_COUNT);
+  let storedCount = 0;
+  for (const batch of splitIntoBatches(importedWords, WRITE_BATCH_WORD_COUNT)) {
     await storeBatch(journal, session, profileId, batch, () => (createdAt += 1));
-    onProgress?.((offset + batch.length) / importedWords.length);
+    storedCount += batch.length;
+    onProgress?.(storedCount / importedWords.length);
   }
 }

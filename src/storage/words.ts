@@ -134,7 +134,7 @@ export function mergeMeanings(meaning: string | null, addedMeaning: string): str
 }
 
 /** Adds a duplicate's note and photo to `word`. History keeps the photo that is replaced. */
-export function absorbWordDetails(
+export function mergeWordDetails(
   journal: Journal,
   session: Session,
   word: Word,
@@ -155,6 +155,6 @@ export function addDuplicateAsVersion(
   return journal.database.write(async (session) => {
     const { word, profile } = await requireWritableWord(session, wordId);
     await insertVersion(journal, session, { word, profile, versionId }, input);
-    await absorbWordDetails(journal, session, word, input);
+    await mergeWordDetails(journal, session, word, input);
   });
 }

@@ -58,7 +58,7 @@ export async function createAccount(context: SyncContext): Promise<void> {
   };
   const { data } = await sendRequest(context, null, (client) => client.POST('/sessions', { body }));
   const { token, authorId, recoveryCode } = data;
-  // If the app ends between these writes, the next launch finds a leftover token and uses it.
+  // If the app ends between these writes, the next launch finds an orphaned token and uses it.
   await context.credentials.setOwner({ token, authorId, recoveryCode });
   const account = { authorId, state: 'connected', reportedSubscription: 'active' } as const;
   await connectAccount(context.journal, account, false);
@@ -137,7 +137,7 @@ export async function sendProfileRemoval(
       await deleteMember(context, memberToken, authorId);
     }
   } catch (error) {
-    const isNothingLeft =
+    const isAlreadyRemoved =
       hasErrorCode(
         error,
         'forbidden',
@@ -148,7 +148,7 @@ export async function sendProfileRemoval(
         'member_removed',
       ) ||
       (role === 'editor' && hasErrorCode(error, 'unauthorized'));
-    if (!isNothingLeft) throw error;
+    if (!isAlreadyRemoved) throw error;
   }
   await context.credentials.setMemberToken(profileId, null);
   await completeProfileRemoval(context.journal, profileId);

@@ -1,5 +1,3 @@
-import { getWordDetails } from '@/storage/wordQueries';
-
 import { createMemoryServer } from '../../dev/server/createMemoryServer';
 import { addTestProfile, addTestWord } from '../../test/support/journal';
 import { createMemoryDatabase } from '../../test/support/sqlJsConnection';
@@ -7,7 +5,7 @@ import { nodeCryptography } from '../../test/support/storageServices';
 import { createMemoryEndpoint } from '../../test/sync/endpoints';
 import { inviteMember } from '../../test/sync/family';
 import { dropRequest, interceptNext } from '../../test/sync/faults';
-import { listCorrectWords } from '../../test/sync/setUpSyncTests';
+import { getSyncState, listCorrectWords } from '../../test/sync/setUpSyncTests';
 import { TestDevice } from '../../test/sync/TestDevice';
 import { REQUEST_TIMEOUT_MS } from './api';
 
@@ -42,12 +40,11 @@ async function startOwner() {
 }
 
 const waitForPhase = (device, phase) => device.waitUntil(() => device.status.phase === phase);
-const getSyncState = async ({ journal }, wordId) =>
-  (await getWordDetails(journal, wordId)).syncState;
+
 const waitUntilSynced = (device, wordId) =>
   device.waitUntil(async () => (await getSyncState(device, wordId)) === 'synced');
 
-/** The push never answers and ignores its abort, like a response body that has silently died. */
+/** The push never answers and ignores its abort, like a response body that never completes. */
 async function stallNextPush(owner, profileId) {
   const stalled = new Promise((resolve) =>
     interceptNext(owner, 'POST /sync/push', () => new Promise(() => resolve())),

@@ -8,7 +8,7 @@ import { createAccountActions } from './accountActions';
 import { markProfilesStale } from './accountTasks';
 import { createBackoff } from './backoff';
 import { createCredentials } from './credentials';
-import { describeStatus, INITIAL_STATUS } from './describeStatus';
+import { deriveStatus, INITIAL_STATUS } from './deriveStatus';
 import { createLiveUpdates } from './liveUpdates';
 import { planTasks, type SyncTask } from './planTasks';
 import { createRunLoop } from './runLoop';
@@ -69,7 +69,7 @@ export function createSyncEngine(
     const totalCount = transferredFileCount + fileCount;
     const isCurrent = tasks.length === 0 && state.sessions.length > 0 && isOnline;
     setStatus(({ phase, lastSyncedAt }) => ({
-      ...describeStatus(state, {
+      ...deriveStatus(state, {
         isSubscribed: subscriptions.getState().subscriptionStatus === 'active',
         isOnline: isOnline !== false,
         isSyncing: task !== undefined,

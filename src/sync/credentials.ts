@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { encodeHexadecimal } from '@/domain/encodeHexadecimal';
 import type { Cryptography } from '@/services/crypto/Cryptography';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
-import { readStoredValue } from '@/storage/preferences';
+import { readStoredValue } from '@/storage/readStoredValue';
 
 const OWNER_KEY = 'sync.owner';
 const CLIENT_SECRET_KEY = 'sync.clientSecret';

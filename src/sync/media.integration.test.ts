@@ -3,7 +3,6 @@ import { isAwaitingDownload } from '@/storage/mediaDownloads';
 import { deleteProfile, updateProfile } from '@/storage/profiles';
 import { getRejectionCode } from '@/storage/sync/conflicts';
 import { mergeEditedWord } from '@/storage/wordEdits';
-import { getWordDetails } from '@/storage/wordQueries';
 
 import {
   addTestProfile,
@@ -19,7 +18,7 @@ import {
   syncInOrder,
 } from '../../test/sync/family';
 import { dropRequest, interceptNext } from '../../test/sync/faults';
-import { setUpSyncTests } from '../../test/sync/setUpSyncTests';
+import { getSyncState, setUpSyncTests } from '../../test/sync/setUpSyncTests';
 import { MEDIA_CONCURRENCY } from './transferMedia';
 
 const QUOTA_BYTE_COUNT = 300_000;
@@ -33,9 +32,6 @@ async function addRecordedWord({ journal }, profileId, byteCount?) {
   const wordId = await addTestWord(journal, profileId, { audio });
   return { wordId, file: { mediaId: audio.mediaId, kind: 'audio' } };
 }
-
-const getSyncState = async ({ journal }, wordId) =>
-  (await getWordDetails(journal, wordId)).syncState;
 
 test('a word is pending until its file is stored too', async () => {
   const { owner, member, profileId } = await openFamily();
@@ -83,7 +79,7 @@ test('transfers run concurrently, up to the bound', async () => {
   expect(owner.status.waitingCount).toBe(0);
 });
 
-test('a file that keeps failing does not hold up the others', async () => {
+test('a file that keeps failing does not block the others', async () => {
   const { owner, profileId } = await openOwner();
   for (let index = 0; index < 20; index += 1) await addRecordedWord(owner, profileId);
   const { file } = await addRecordedWord(owner, profileId);
@@ -105,7 +101,7 @@ test('a file that the server refuses stays on the phone with its reason', async 
   expect(owner.status).toMatchObject({ phase: 'upToDate', rejectedCount: 1 });
 });
 
-test('a full account says so, and uploads once there is room', async () => {
+test('a full account says so, and uploads once it is under its quota', async () => {
   const { owner, profileId: firstProfileId } = await openOwner();
   await addRecordedWord(owner, firstProfileId, QUOTA_BYTE_COUNT * 0.6);
   await owner.sync.syncNow();
@@ -121,7 +117,7 @@ test('a full account says so, and uploads once there is room', async () => {
   expect(owner.status.phase).toBe('upToDate');
 });
 
-test('a full account does not hold up files that it already stores', async () => {
+test('a full account does not block files that it already stores', async () => {
   const { owner, profileId, wordId: targetId } = await openOwner();
   const { wordId } = await addRecordedWord(owner, profileId);
   for (let index = 0; index < 50; index += 1) {

@@ -15,12 +15,7 @@ import {
 import type { SyncContext } from './SyncContext';
 import { hasErrorCode } from './SyncError';
 import { endMembership, syncRecords } from './syncProfile';
-import {
-  isJoinedAndListening,
-  readSyncState,
-  type ProfileSession,
-  type SyncState,
-} from './syncState';
+import { isSyncingAsMember, readSyncState, type ProfileSession, type SyncState } from './syncState';
 import { transferMedia } from './transferMedia';
 
 export interface SyncTask {
@@ -50,8 +45,7 @@ function planLocalOperation(context: SyncContext, state: SyncState): Operation |
   if ((isConnected || account?.state === 'lapsed') && !owner)
     return () => disconnectAccount(context);
   const tokenlessProfile = profiles.find(
-    (profile) =>
-      isJoinedAndListening(profile) && !sessions.some((item) => item.profile === profile),
+    (profile) => isSyncingAsMember(profile) && !sessions.some((item) => item.profile === profile),
   );
   if (tokenlessProfile)
     return () => endMembership(context, tokenlessProfile.profileId, 'disconnected');
@@ -80,10 +74,10 @@ function planLocalOperation(context: SyncContext, state: SyncState): Operation |
 
 function planAccountOperation(context: SyncContext, state: SyncState): Operation | undefined {
   const { subscription, freshness } = context;
-  const { account, owner, leftoverOwner } = state;
+  const { account, owner, orphanedOwner } = state;
   const isSubscribed = subscription.subscriptionStatus === 'active';
   if (!account && isSubscribed) {
-    if (leftoverOwner) return () => resumeAccount(context, leftoverOwner);
+    if (orphanedOwner) return () => resumeAccount(context, orphanedOwner);
     // A new phone restores its purchases before its journal. It must not get an empty account.
     const hasOwnedProfile = state.profiles.some(({ role }) => role === 'owner');
     return hasOwnedProfile ? () => createAccount(context) : undefined;
@@ -95,8 +89,9 @@ function planAccountOperation(context: SyncContext, state: SyncState): Operation
     : subscription.subscriptionStatus === 'ended' && account.reportedSubscription === 'active';
   if (isReportDue) return () => reportSubscription(context, state);
   // A recovered phone without a purchase learns of a renewal only from the server.
-  const mayAskServer = account.state === 'connected' || account.reportedSubscription === null;
-  if (mayAskServer && !freshness.isProfileListCurrent)
+  const canFetchProfileList =
+    account.state === 'connected' || account.reportedSubscription === null;
+  if (canFetchProfileList && !freshness.isProfileListCurrent)
     return () => discoverProfiles(context, state);
   return undefined;
 }

@@ -1,9 +1,10 @@
 import type { PulledRecords } from '@/domain/syncTypes';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { restoreAuthorName } from '@/storage/sync/members';
 import { storePulledPage } from '@/storage/sync/pulledPage';
 
 import { sendRequest, type Schemas } from './api';
-import { prefetch, yieldToEventLoop } from './prefetch';
+import { markRejectionHandled } from './markRejectionHandled';
 import type { SyncContext } from './SyncContext';
 import type { ProfileSession } from './syncState';
 
@@ -75,8 +76,8 @@ export async function pullRecords(
 
   let recordCount = 0;
   for (;;) {
-    // The next page travels while this one is stored.
-    const nextPage = page.hasMore ? prefetch(fetchPage(page.cursor)) : null;
+    // The next page downloads while this one is stored.
+    const nextPage = page.hasMore ? markRejectionHandled(fetchPage(page.cursor)) : null;
     if (nextPage) await yieldToEventLoop();
     const records = groupRecords(profileId, page.records);
     await storePulledPage(context.journal, profileId, { ...page, records });

@@ -1,4 +1,5 @@
 import type { IdentifiedChange } from '@/domain/changes';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import {
   countUploadWords,
   finishFullUpload,
@@ -11,7 +12,7 @@ import { listSendableChanges, storePushOutcome, type PushOutcome } from '@/stora
 
 import { fetchProfileList } from './accountTasks';
 import { sendRequest, type Schemas } from './api';
-import { prefetch, yieldToEventLoop } from './prefetch';
+import { markRejectionHandled } from './markRejectionHandled';
 import type { SyncContext } from './SyncContext';
 import type { ProfileSession } from './syncState';
 
@@ -114,7 +115,9 @@ export async function uploadAllRecords(
   const counts = await countUploadWords(journal, profileId, uploadedWordId);
   let { cursor } = session.profile;
   let batch: UploadBatch | null = await readBatch(uploadedWordId);
-  let request = prefetch(sendChanges(context, session, batch.changes, { cursor, mode }));
+  let request = markRejectionHandled(
+    sendChanges(context, session, batch.changes, { cursor, mode }),
+  );
   while (batch) {
     context.reportProgress({ step: 'upload', ...counts });
     const nextBatch: UploadBatch | null =
@@ -123,8 +126,8 @@ export async function uploadAllRecords(
         : null;
     const currentRequest = request;
     if (nextBatch) {
-      const nextCursor = prefetch(currentRequest.then((outcome) => outcome.cursor));
-      request = prefetch(
+      const nextCursor = markRejectionHandled(currentRequest.then((outcome) => outcome.cursor));
+      request = markRejectionHandled(
         sendChanges(context, session, nextBatch.changes, { cursor: nextCursor, mode }),
       );
     }
@@ -136,7 +139,7 @@ export async function uploadAllRecords(
     counts.completedCount = Math.min(counts.completedCount + batch.wordCount, counts.totalCount);
     batch = nextBatch;
   }
-  // Without the tombstones, a phone that has been away could bring purged words back. In a merge
+  // Without the tombstones, a phone that has been offline could re-create purged words. In a merge
   // they would purge recordings of the server's copy that this device has never seen.
   if (role === 'owner' && !isMerging) {
     const purges = await listTombstoneChanges(journal, profileId);

@@ -25,7 +25,7 @@ async function restoreServer() {
 }
 
 /** Returns a new phone of the owner, which shows what the server holds. */
-async function openWitness(owner) {
+async function openRecoveredPhone(owner) {
   const phone = await openDevice();
   await connectOwnerPhone(owner, phone);
   return phone;
@@ -44,16 +44,18 @@ test("the owner's phone returns what the dump lacks, with its authors and files"
   await restoreServer();
   await owner.sync.syncNow();
 
-  const witness = await openWitness(owner);
-  const content = await readContent(witness);
+  const recoveredPhone = await openRecoveredPhone(owner);
+  const content = await readContent(recoveredPhone);
   expect(content.versions).toHaveLength(expected.versions.length);
   expect(content.historyEvents).toEqual(expected.historyEvents);
   expect(content).toEqual(await readContent(owner));
-  expect(await getWordDetails(witness.journal, wordId)).toMatchObject({ meaning: 'dinner' });
-  expect(await listHistory(witness.journal, wordId)).toContainEqual(
+  expect(await getWordDetails(recoveredPhone.journal, wordId)).toMatchObject({ meaning: 'dinner' });
+  expect(await listHistory(recoveredPhone.journal, wordId)).toContainEqual(
     expect.objectContaining({ authorName: 'Grandma', isOwn: false }),
   );
-  expect(await hashFile(witness.journal, { mediaId: audio.mediaId, kind: 'audio' })).not.toBeNull();
+  expect(
+    await hashFile(recoveredPhone.journal, { mediaId: audio.mediaId, kind: 'audio' }),
+  ).not.toBeNull();
 });
 
 test('a profile that is newer than the dump is uploaded again', async () => {
@@ -66,7 +68,7 @@ test('a profile that is newer than the dump is uploaded again', async () => {
   await restoreServer();
   await owner.sync.syncNow();
 
-  expect(await listCorrectWords(await openWitness(owner), profileId)).toEqual(['apple']);
+  expect(await listCorrectWords(await openRecoveredPhone(owner), profileId)).toEqual(['apple']);
 });
 
 test('words that were deleted or purged after the dump stay so', async () => {
@@ -82,7 +84,7 @@ test('words that were deleted or purged after the dump stay so', async () => {
   await restoreServer();
   await owner.sync.syncNow();
 
-  const { words } = await readContent(await openWitness(owner));
+  const { words } = await readContent(await openRecoveredPhone(owner));
   expect(words).toMatchObject([{ id: deletedId, deletedAt: expect.any(Number) }]);
 });
 
@@ -110,12 +112,12 @@ test('a profile that was deleted after the dump stays deleted', async () => {
   await owner.sync.syncNow();
 
   expect(owner.status.profiles).toEqual([]);
-  expect((await openWitness(owner)).status.profiles).toEqual([]);
+  expect((await openRecoveredPhone(owner)).status.profiles).toEqual([]);
 });
 
 test("a stale phone's pending edit does not undo another phone's edit of another field", async () => {
   const { owner, wordId } = await openOwner();
-  const stalePhone = await openWitness(owner);
+  const stalePhone = await openRecoveredPhone(owner);
   await getServer().createDump();
   await updateWord(owner.journal, wordId, { correctWord: 'pasta' });
   await owner.sync.syncNow();

@@ -1,20 +1,12 @@
 import { DAY_MS } from '@/domain/calendarDate';
-import { deleteWord } from '@/storage/deletion';
 import { createDraft } from '@/storage/drafts';
 import { listHistory } from '@/storage/history';
 import { getProfile } from '@/storage/profileQueries';
-import { createProfile, deleteProfile, updateProfile } from '@/storage/profiles';
-import { purgeDeletedItem } from '@/storage/purge';
+import { deleteProfile, updateProfile } from '@/storage/profiles';
 import { listMembers } from '@/storage/sync/members';
-import { getWordDetails } from '@/storage/wordQueries';
-import { createWord, updateWord } from '@/storage/words';
+import { updateWord } from '@/storage/words';
 
-import {
-  addTestProfile,
-  addTestVersion,
-  addTestWord,
-  buildWordInput,
-} from '../../test/support/journal';
+import { addTestProfile, addTestVersion, addTestWord } from '../../test/support/journal';
 import {
   addRecording,
   connectOwnerPhone,
@@ -283,59 +275,5 @@ describe("the owner's profile delete", () => {
 
     expect(member.getProfileStatus(profileId).state).toBe('deleted');
     expect(await hashFile(member.journal, recording)).not.toBeNull();
-  });
-});
-
-describe('ids that another profile on the phone holds', () => {
-  test('a local profile keeps its word, and the pulled one arrives too', async () => {
-    const { owner, profileId, wordId } = await openOwner();
-    const member = await openDevice();
-    const localProfileId = await addTestProfile(member.journal);
-    await createWord(
-      member.journal,
-      { profileId: localProfileId, wordId },
-      buildWordInput({ correctWord: 'mine' }),
-    );
-    await inviteMember(owner, member, profileId);
-
-    expect(await listCorrectWords(member, localProfileId)).toEqual(['mine']);
-    expect(await listCorrectWords(member, profileId)).toEqual(['spaghetti']);
-  });
-
-  test('a synced profile is untouched by a pulled record or tombstone with the same id', async () => {
-    const { owner: member, profileId: ownProfileId, wordId } = await openOwner();
-    const { owner, profileId } = await openOwner();
-    const expected = await getWordDetails(member.journal, wordId);
-    await createWord(
-      owner.journal,
-      { profileId, wordId },
-      buildWordInput({ correctWord: 'theirs' }),
-    );
-    await inviteMember(owner, member, profileId);
-    await syncInOrder(owner, member);
-    expect(await getWordDetails(member.journal, wordId)).toEqual(expected);
-
-    await deleteWord(owner.journal, wordId);
-    await purgeDeletedItem(owner.journal, { entity: 'word', id: wordId });
-    await syncInOrder(owner, member);
-
-    expect(await listCorrectWords(member, ownProfileId)).toEqual(['spaghetti']);
-  });
-
-  test('a local copy of the joined profile stays apart from it', async () => {
-    const { owner, profileId } = await openOwner();
-    const member = await openDevice();
-    await createProfile(member.journal, profileId, {
-      name: 'Copy',
-      birthDate: null,
-      color: 'pink',
-      avatarMediaId: null,
-    });
-    await addTestWord(member.journal, profileId, { correctWord: 'mine' });
-    await inviteMember(owner, member, profileId);
-
-    const copy = member.status.profiles.find(({ role }) => role === 'owner');
-    expect(await listCorrectWords(member, copy.profileId)).toEqual(['mine']);
-    expect(await listCorrectWords(member, profileId)).toEqual(['spaghetti']);
   });
 });

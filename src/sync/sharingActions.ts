@@ -101,7 +101,7 @@ async function joinProfile(context: SyncContext, state: SyncState, code: string)
 }
 
 /** Sends the profile's unsent changes and files, and returns its session if it still has one. */
-async function sendWaitingWork(
+async function flushPendingWork(
   context: SyncContext,
   profileId: string,
 ): Promise<ProfileSession | undefined> {
@@ -133,7 +133,7 @@ async function leaveProfile(
   if (requireSession(state, profileId).profile.role === 'owner') {
     throw new SyncError('forbidden', `The owner cannot leave profile ${profileId}`);
   }
-  const session = await sendWaitingWork(context, profileId);
+  const session = await flushPendingWork(context, profileId);
   if (!session?.profile.authorId) return;
   await deleteMember(context, session.token, session.profile.authorId).catch((error: unknown) => {
     if (!hasErrorCode(error, 'member_removed', 'unauthorized', 'profile_deleted')) throw error;

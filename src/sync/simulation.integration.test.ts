@@ -7,7 +7,7 @@ const TIMEOUT_MS = 300_000;
 const { getServer } = setUpSyncTests();
 
 test(
-  'three devices converge without losing or resurrecting anything, whatever fails',
+  'three devices converge under any fault, with no content lost and no deletion undone',
   async () => {
     const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 

@@ -15,13 +15,13 @@ export interface SyncState extends SyncOverview {
   /** Null unless the database has an account that is connected or lapsed, with its token. */
   owner: OwnerCredential | null;
   /** A token that outlived its database: iOS keeps the keychain when the app is deleted. */
-  leftoverOwner: OwnerCredential | null;
+  orphanedOwner: OwnerCredential | null;
   /** The profiles that may use the network. */
   sessions: ProfileSession[];
 }
 
 /** A member's lapse ends without any action on this phone, so the profile keeps asking. */
-export function isJoinedAndListening({ role, isEnrolled, stopReason }: ProfileOverview): boolean {
+export function isSyncingAsMember({ role, isEnrolled, stopReason }: ProfileOverview): boolean {
   return role === 'editor' && isEnrolled && (stopReason === null || stopReason === 'lapsed');
 }
 
@@ -41,12 +41,12 @@ export async function readSyncState(
       account?.state === 'connected' &&
       profile.authorId === account.authorId &&
       profile.stopReason === null;
-    const token = isJoinedAndListening(profile)
+    const token = isSyncingAsMember(profile)
       ? await credentials.getMemberToken(profile.profileId)
       : isOwnedAndActive && owner?.token;
     if (token) sessions.push({ profile, token });
   }
-  return { ...overview, owner, leftoverOwner: account ? null : credential, sessions };
+  return { ...overview, owner, orphanedOwner: account ? null : credential, sessions };
 }
 
 export function requireOwner({ owner }: SyncState): OwnerCredential {

@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 
 import { getMediaPath } from '@/domain/media';
+import { parseJson } from '@/domain/parseJson';
 import { hasMediaFile } from '@/storage/mediaFiles';
 import {
   listReadyTransfers,
@@ -17,7 +18,7 @@ import {
   runWithTimeout,
   sendRequest,
 } from './api';
-import { prefetch } from './prefetch';
+import { markRejectionHandled } from './markRejectionHandled';
 import type { SyncContext } from './SyncContext';
 import { hasErrorCode, SyncError } from './SyncError';
 import type { ProfileSession } from './syncState';
@@ -32,14 +33,6 @@ const CHECKSUM_HEADER = 'X-Content-SHA256';
 
 function getMediaUrl(context: SyncContext, { profile }: ProfileSession, mediaId: string): string {
   return `${requireServerUrl(context)}/media/${mediaId}?profileId=${profile.profileId}`;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 async function uploadFile(
@@ -62,7 +55,7 @@ async function uploadFile(
   const response = await runWithTimeout(context, byteCount * MEDIA_CONCURRENCY, (signal) =>
     fileTransfer.upload(path, { url, headers, signal }),
   );
-  const body = parseJson(response.body) as { size?: number; sha256?: string } | null;
+  const body = parseJson(response.body) as { size?: number; sha256?: string } | null | undefined;
   if (body?.sha256 === sha256 && body.size === byteCount) return { status: 'done' };
 
   const error = createResponseError(response.status, body);
@@ -89,7 +82,7 @@ async function downloadFile(
   const path = `${DOWNLOAD_DIRECTORY}/${mediaId}`;
   // The native download reports no headers, so a second request fetches the checksum.
   const params = { path: { id: mediaId }, query: { profileId: session.profile.profileId } };
-  const headRequest = prefetch(
+  const headRequest = markRejectionHandled(
     sendRequest(context, session.token, (client) => client.HEAD('/media/{id}', { params })),
   );
   const url = getMediaUrl(context, session, mediaId);

@@ -1,4 +1,4 @@
-import { listWords } from '@/storage/wordQueries';
+import { getWordDetails, listWords } from '@/storage/wordQueries';
 
 import {
   startTestServer,
@@ -68,4 +68,15 @@ export function setUpSyncTests(options?: TestServerOptions) {
 export async function listCorrectWords({ journal }: TestDevice, profileId: string) {
   const page = await listWords(journal, { profileId, sort: 'alphabetical', pageSize: 10_000 });
   return page.words.map(({ correctWord }) => correctWord);
+}
+
+export const readWord = ({ journal }: TestDevice, wordId: string) =>
+  getWordDetails(journal, wordId);
+
+export async function getSyncState(device: TestDevice, wordId: string) {
+  return (await readWord(device, wordId))!.syncState;
+}
+
+export async function listChildForms(device: TestDevice, wordId: string) {
+  return (await readWord(device, wordId))!.versions.map(({ childForm }) => childForm).sort();
 }

@@ -8,9 +8,9 @@ import {
   createReport,
   describeResponse,
   Device,
-  readAllTables,
   useTestInstance,
 } from '../../test/client.js';
+import { readAllTables } from '../../test/database.js';
 import { openApiDocument } from '../openapi/document.js';
 
 const server = useTestInstance();
@@ -50,21 +50,21 @@ const LAPSED = '403 subscription_lapsed';
 const UNAUTHORIZED = '401 unauthorized';
 
 // Each list is in the order of ROLES. Another family's token acts on its own account.
-const allowAnyone = (status: string) => ROLES.map(() => status);
-const allowOwner = (status: string, stranger = status) => [
+const listPublicOutcomes = (status: string) => ROLES.map(() => status);
+const listOwnerOutcomes = (status: string, otherFamilyOutcome = status) => [
   status,
   FORBIDDEN,
   REMOVED,
-  stranger,
+  otherFamilyOutcome,
   status,
   FORBIDDEN,
   UNAUTHORIZED,
 ];
-const allowSubscribedFamily = (stranger = FORBIDDEN) => [
+const listSubscriberOutcomes = (otherFamilyOutcome = FORBIDDEN) => [
   '200',
   '200',
   REMOVED,
-  stranger,
+  otherFamilyOutcome,
   LAPSED,
   LAPSED,
   UNAUTHORIZED,
@@ -75,10 +75,10 @@ const MATRIX: [
   expected: string[],
   send: (scenario: Scenario) => Promise<Response>,
 ][] = [
-  ['GET /health', allowAnyone('200'), ({ caller }) => caller.sendRequest('get', '/health')],
+  ['GET /health', listPublicOutcomes('200'), ({ caller }) => caller.sendRequest('get', '/health')],
   [
     'POST /sessions',
-    allowAnyone('201'),
+    listPublicOutcomes('201'),
     ({ caller }) =>
       caller.sendRequest('post', '/sessions', {
         deviceName: 'x',
@@ -87,26 +87,34 @@ const MATRIX: [
   ],
   [
     'POST /sessions/recover',
-    allowAnyone('201'),
+    listPublicOutcomes('201'),
     ({ caller, owner }) =>
       caller.sendRequest('post', '/sessions/recover', {
         deviceName: 'x',
         recoveryCode: owner.recoveryCode,
       }),
   ],
-  ['GET /sessions', allowOwner('200'), ({ caller }) => caller.sendRequest('get', '/sessions')],
+  [
+    'GET /sessions',
+    listOwnerOutcomes('200'),
+    ({ caller }) => caller.sendRequest('get', '/sessions'),
+  ],
   [
     'DELETE /sessions/{id}',
-    allowOwner('204', '404 not_found'),
+    listOwnerOutcomes('204', '404 not_found'),
     ({ caller, owner }) => caller.sendRequest('delete', `/sessions/${owner.sessionId}`),
   ],
   [
     'POST /account/recovery-code',
-    allowOwner('200'),
+    listOwnerOutcomes('200'),
     ({ caller }) => caller.sendRequest('post', '/account/recovery-code'),
   ],
-  ['DELETE /account', allowOwner('204'), ({ caller }) => caller.sendRequest('delete', '/account')],
-  ['PUT /subscription', allowOwner('200'), ({ caller }) => caller.reportSubscription()],
+  [
+    'DELETE /account',
+    listOwnerOutcomes('204'),
+    ({ caller }) => caller.sendRequest('delete', '/account'),
+  ],
+  ['PUT /subscription', listOwnerOutcomes('200'), ({ caller }) => caller.reportSubscription()],
   [
     'GET /profiles',
     ['200', '200', REMOVED, '200', '200', '200', UNAUTHORIZED],
@@ -114,20 +122,20 @@ const MATRIX: [
   ],
   [
     'DELETE /profiles/{id}',
-    allowOwner('204', FORBIDDEN),
+    listOwnerOutcomes('204', FORBIDDEN),
     ({ caller }) => caller.sendRequest('delete', `/profiles/${caller.profileId}`),
   ],
   [
     'POST /sync/push',
-    allowSubscribedFamily('409 profile_conflict'),
+    listSubscriberOutcomes('409 profile_conflict'),
     ({ caller, owner }) => caller.requestPush([owner.profile, createWord()]),
   ],
-  ['GET /sync/pull', allowSubscribedFamily(), ({ caller }) => caller.requestPull()],
-  ['PUT /media/{id}', allowSubscribedFamily(), ({ caller }) => caller.upload(randomUUID())],
-  ['GET /media/{id}', allowSubscribedFamily(), ({ caller, mediaId }) => caller.download(mediaId)],
+  ['GET /sync/pull', listSubscriberOutcomes(), ({ caller }) => caller.requestPull()],
+  ['PUT /media/{id}', listSubscriberOutcomes(), ({ caller }) => caller.upload(randomUUID())],
+  ['GET /media/{id}', listSubscriberOutcomes(), ({ caller, mediaId }) => caller.download(mediaId)],
   [
     'HEAD /media/{id}',
-    allowSubscribedFamily().map((outcome) => outcome.slice(0, 3)),
+    listSubscriberOutcomes().map((outcome) => outcome.slice(0, 3)),
     ({ caller, mediaId }) => caller.download(mediaId, 'head'),
   ],
   [
@@ -137,7 +145,7 @@ const MATRIX: [
   ],
   [
     'GET /invites/{code}',
-    allowAnyone('200'),
+    listPublicOutcomes('200'),
     ({ caller, invite }) => caller.sendRequest('get', `/invites/${invite.code}`),
   ],
   [
@@ -151,7 +159,7 @@ const MATRIX: [
   ],
   [
     'DELETE /members/{id}',
-    allowOwner('204', FORBIDDEN),
+    listOwnerOutcomes('204', FORBIDDEN),
     ({ caller, invite }) => caller.removeMember(invite.memberId),
   ],
   [

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { APPLIED, createProfile, createWord } from '../../test/changes.js';
+import { APPLIED, createProfile, createWord, createWords } from '../../test/changes.js';
 import {
   createOwner,
   describeResponse,
   Device,
-  readAllTables,
   recoverSession,
   useTestInstance,
   type Owner,
 } from '../../test/client.js';
+import { readAllTables } from '../../test/database.js';
 import { DAY_MS } from '../limits.js';
 
 const server = useTestInstance();
@@ -142,7 +142,7 @@ describe('deletion', () => {
     const { cursor } = await owner.pull();
     await owner.sendRequest('delete', '/account');
     const device = await (await createOwner(server)).addProfile(owner.profile);
-    await device.push(...Array.from({ length: 20 }, () => createWord()));
+    await device.push(...createWords(20));
     expect(describeResponse(await device.requestPull(cursor))).toBe('409 cursor_invalid');
   });
 });

@@ -13,6 +13,7 @@ import {
   createRejection,
   createVersion,
   createWord,
+  createWords,
   type TestChange,
 } from '../../test/changes.js';
 import {
@@ -20,10 +21,10 @@ import {
   createRandomHex,
   createReport,
   describeResponse,
-  readAllTables,
   useTestInstance,
   type Owner,
 } from '../../test/client.js';
+import { readAllTables } from '../../test/database.js';
 import { MAX_MEDIA_BYTES, MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '../limits.js';
 
 const server = useTestInstance();
@@ -182,8 +183,6 @@ describe('a URL', () => {
 });
 
 describe('size limits', () => {
-  const createWords = (length: number) => Array.from({ length }, () => createWord());
-
   it('accept 2,000 changes', async () => {
     const results = await (await owner.addProfile()).push(...createWords(MAX_PUSH_CHANGE_COUNT));
     expect(results).toEqual(Array(MAX_PUSH_CHANGE_COUNT).fill(APPLIED));

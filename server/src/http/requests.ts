@@ -7,7 +7,7 @@ import type { Context } from '../context.js';
 import { MAX_JSON_BYTES } from '../limits.js';
 import { ApiError } from './errors.js';
 
-// Routes read a body only after authenticating, so a stranger cannot make the server buffer one.
+// Routes read a body only after authenticating, so an anonymous client cannot make the server buffer one.
 
 export function authenticateRequest(context: Context, request: Request): Promise<Caller> {
   return authenticateToken(context, request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]);

@@ -25,4 +25,3 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 
 export const personNameSchema = createTextSchema(0, 40);
 export const roleSchema = z.enum(['owner', 'editor']).meta({ id: 'Role' });
-export type Role = z.infer<typeof roleSchema>;

@@ -6,11 +6,10 @@ import {
   createRandomHex,
   describeResponse,
   Device,
-  holdProfileLock,
   useTestInstance,
-  waitForBlockedQueries,
   type Owner,
 } from '../../test/client.js';
+import { holdProfileLock, waitForBlockedQueries } from '../../test/database.js';
 import { DAY_MS } from '../limits.js';
 
 const server = useTestInstance();
@@ -36,10 +35,10 @@ describe('creating an invite', () => {
 
 describe('accepting an invite', () => {
   it('admits one of two simultaneous accepts', async () => {
-    const release = await holdProfileLock(owner);
+    const releaseLock = await holdProfileLock(owner);
     const accepts = Promise.all([acceptInvite(server, code), acceptInvite(server, code)]);
     await waitForBlockedQueries(server, 2);
-    await release();
+    await releaseLock();
     expect((await accepts).map(describeResponse).sort()).toEqual(['200', '409 invite_used']);
   });
 
@@ -124,12 +123,12 @@ describe('removing a member', () => {
 
   it('refuses a push that was authenticated before the removal', async () => {
     const editor = await owner.addEditor();
-    const release = await holdProfileLock(owner);
+    const releaseLock = await holdProfileLock(owner);
     const removal = owner.removeMember(editor.authorId).then();
     await waitForBlockedQueries(server, 1);
     const push = editor.requestPush([createWord()]).then(describeResponse);
     await waitForBlockedQueries(server, 2);
-    await release();
+    await releaseLock();
     await removal;
     expect(await push).toBe('403 member_removed');
   });

@@ -9,14 +9,8 @@ import {
   createVersion,
   createWord,
 } from '../../test/changes.js';
-import {
-  createOwner,
-  holdProfileLock,
-  readAllTables,
-  useTestInstance,
-  waitForBlockedQueries,
-  type Owner,
-} from '../../test/client.js';
+import { createOwner, useTestInstance, type Owner } from '../../test/client.js';
+import { holdProfileLock, readAllTables, waitForBlockedQueries } from '../../test/database.js';
 import { startTestInstance } from '../../test/testInstance.js';
 import { DAY_MS } from '../limits.js';
 
@@ -83,29 +77,29 @@ it('purges a deleted version and keeps its word', async () => {
 
 it('spares a word that is restored while the purge waits for the lock', async () => {
   const { word } = await addDeletedWord();
-  const release = await holdProfileLock(owner);
+  const releaseLock = await holdProfileLock(owner);
   const restore = owner.push(createRestore(word));
   await waitForBlockedQueries(server, 1);
   const purge = purgeAfterDays(30);
   await waitForBlockedQueries(server, 2);
-  await release();
+  await releaseLock();
   await Promise.all([restore, purge]);
   expect(await owner.findRecord(word)).toMatchObject({ deletedAt: null });
 });
 
 it('writes each tombstone once when two servers purge together', async () => {
-  const other = await startTestInstance({ databaseUrl: server.databaseUrl });
-  onTestFinished(other.stop);
+  const secondServer = await startTestInstance({ databaseUrl: server.databaseUrl });
+  onTestFinished(secondServer.stop);
   await addDeletedWord();
   const getRevision = async () =>
     Number((await server.runSql('select revision from profiles')).rows[0].revision);
   const initialRevision = await getRevision();
-  other.advanceClock(server.getTime() - other.getTime() + 31 * DAY_MS);
+  secondServer.advanceClock(server.getTime() - secondServer.getTime() + 31 * DAY_MS);
 
-  const release = await holdProfileLock(owner);
-  const purges = Promise.all([purgeAfterDays(31), other.runPurge()]);
+  const releaseLock = await holdProfileLock(owner);
+  const purges = Promise.all([purgeAfterDays(31), secondServer.runPurge()]);
   await waitForBlockedQueries(server, 2);
-  await release();
+  await releaseLock();
   await purges;
 
   expect(await getRevision()).toBe(initialRevision + 3);

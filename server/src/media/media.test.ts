@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { APPLIED, createDelete, createRejection, createWord } from '../../test/changes.js';
+import {
+  APPLIED,
+  createDelete,
+  createRejection,
+  createWord,
+  createWords,
+} from '../../test/changes.js';
 import {
   createJpeg,
   createOwner,
@@ -106,7 +112,7 @@ describe('the quota', () => {
   it('rejects new records when it is exhausted, and still applies deletes', async () => {
     const word = createWord();
     await owner.upload(id, createJpeg(MAX_MEDIA_BYTES));
-    await owner.push(word, ...Array.from({ length: 8 }, () => createWord()));
+    await owner.push(word, ...createWords(8));
     expect(await owner.push(createWord(), createDelete(word, []))).toEqual([
       createRejection('storage_full'),
       APPLIED,

@@ -42,14 +42,14 @@ describe('profile:changed', () => {
   });
 
   it('reaches neither another family nor an editor of another profile', async () => {
-    const stranger = await createOwner(server);
+    const otherOwner = await createOwner(server);
     const sibling = await owner.addProfile();
-    const outsiders = [stranger, await sibling.addEditor()];
-    const connections = await Promise.all(outsiders.map((device) => device.openSocket()));
+    const unrelatedDevices = [otherOwner, await sibling.addEditor()];
+    const connections = await Promise.all(unrelatedDevices.map((device) => device.openSocket()));
     await owner.addWord();
 
     // Each socket's own later event shows that the first one had its turn.
-    for (const [index, device] of outsiders.entries()) {
+    for (const [index, device] of unrelatedDevices.entries()) {
       await device.addWord();
       await expect.poll(() => connections[index]?.profileIds).toContain(device.profileId);
       expect(connections[index]?.profileIds).not.toContain(owner.profileId);

@@ -49,10 +49,10 @@ function exceedsWordLimit({ recordId }: Change, policy: PushPolicy): boolean {
 
 function resolveAuthor({ fields }: ContentChange, policy: PushPolicy): Author {
   if (!policy.isOwner && !policy.isRestore) return policy.author;
-  const stated = fields as Partial<Author>;
-  const authorId = stated.authorId ?? policy.author.authorId;
+  const claimedAuthor = fields as Partial<Author>;
+  const authorId = claimedAuthor.authorId ?? policy.author.authorId;
   const defaultName = authorId === policy.author.authorId ? policy.author.authorName : '';
-  return { authorId, authorName: stated.authorName || defaultName };
+  return { authorId, authorName: claimedAuthor.authorName || defaultName };
 }
 
 function getVersionId(change: Change): string | null {
@@ -146,11 +146,11 @@ function mergeChange(
     const events = records.listEvents(record.rootId).map(({ data }) => data);
     inferFieldClocks(record, Object.keys(values), events);
   }
-  const holdsValues = mergeFields(record, values, write);
+  const hasAllValues = mergeFields(record, values, write);
   if (change.operation === 'upsert' && 'audio' in values) record.mergeState.audioEditEpoch = epoch;
   // A losing change gets a new revision too, so that its device pulls the winner.
   records.markChanged(record);
-  if (change.operation === 'upsert' || !isDeletable(record)) return holdsValues;
+  if (change.operation === 'upsert' || !isDeletable(record)) return hasAllValues;
 
   const deletion =
     change.operation === 'delete'
@@ -158,10 +158,10 @@ function mergeChange(
       : change.operation === 'snapshot' && getDeletion(change, now);
   // Only the owner may purge, and an early `deletedAt` would have the same effect.
   if (deletion && !isOwner) deletion.deletedAt = now;
-  const holdsDeletion = deletion
+  const hasDeletionState = deletion
     ? deleteRecord(records, record, deletion, write)
     : restoreRecord(records, record, write);
-  return holdsValues && holdsDeletion;
+  return hasAllValues && hasDeletionState;
 }
 
 function isLiveWord(record: StoredRecord | undefined): boolean {

@@ -71,10 +71,10 @@ describe('deleting a word', () => {
   });
 
   it('is undone by an unseen recording that loses its merge', async () => {
-    const winnerId = randomUUID();
+    const newerMediaId = randomUUID();
     await owner.push(
-      ...replaceRecording(150, winnerId),
-      createDelete(word, [version], [mediaId, winnerId]),
+      ...replaceRecording(150, newerMediaId),
+      createDelete(word, [version], [mediaId, newerMediaId]),
     );
     expect(await owner.push(...replaceRecording(100))).toEqual([SUPERSEDED, APPLIED]);
     expect(await getDeletedAt(word)).toBeNull();
@@ -220,7 +220,7 @@ describe('purging a word', () => {
     ['a snapshot', () => createSnapshot(word, {}, 900), SUPERSEDED],
     ['another delete', () => deleteWord(), APPLIED],
     ['a version that had already arrived', () => version, APPLIED],
-  ])('lets %s resurrect nothing', async (_name, createChange, expected) => {
+  ])('is not undone by %s', async (_name, createChange, expected) => {
     await owner.push(deleteWord(), createPurge(word));
     expect(await owner.push(createChange())).toEqual([expected]);
     expect((await owner.pull()).records.map(({ entity }) => entity).sort()).toEqual([

@@ -84,10 +84,10 @@ export function writeField(
 
 /** Writes each value that is newer than its field. Returns whether the record holds all of them. */
 export function mergeFields(record: MergeableRecord, values: object, write: Write): boolean {
-  let holdsAllValues = true;
+  let hasAllValues = true;
   for (const [field, value] of Object.entries(values)) {
     if (isNewerWrite(record, field, write)) writeField(record, field, value, write);
-    else if (!hasValue(record, field, value)) holdsAllValues = false;
+    else if (!hasValue(record, field, value)) hasAllValues = false;
   }
-  return holdsAllValues;
+  return hasAllValues;
 }

@@ -6,16 +6,16 @@ import {
   createSnapshot,
   createVersion,
   createWord,
+  createWords,
 } from '../../test/changes.js';
 import {
   createOwner,
   describeResponse,
   Device,
-  holdTransaction,
   useTestInstance,
-  waitForBlockedQueries,
   type Owner,
 } from '../../test/client.js';
+import { holdTransaction, waitForBlockedQueries } from '../../test/database.js';
 import { recordSchema } from './recordSchemas.js';
 
 const server = useTestInstance();
@@ -37,7 +37,7 @@ async function pullToEnd(since: string, limit?: number) {
 describe('the cursor', () => {
   it('returns each record once across pages', async () => {
     const { cursor } = await owner.pull();
-    const words = Array.from({ length: 7 }, () => createWord());
+    const words = createWords(7);
     await owner.push(...words);
     expect((await pullToEnd(cursor, 3)).ids).toEqual(words.map(({ recordId }) => recordId));
   });
@@ -47,26 +47,26 @@ describe('the cursor', () => {
     const laterWord = createWord();
     const start = await owner.pull();
     // The first push stalls in the middle of its write, on the word's row.
-    const commit = await holdTransaction(server, 'select from records where id = $1 for update', [
-      word.recordId,
-    ]);
+    const commitTransaction = await holdTransaction(
+      server,
+      'select from records where id = $1 for update',
+      [word.recordId],
+    );
     const slowPush = owner.push(createEdit(word, { meaning: 'slow' }));
     await waitForBlockedQueries(server, 1);
     const laterPush = owner.push(laterWord);
     await waitForBlockedQueries(server, 2);
 
-    const during = await pullToEnd(start.cursor);
-    await commit();
+    const concurrentPull = await pullToEnd(start.cursor);
+    await commitTransaction();
     await Promise.all([slowPush, laterPush]);
-    const after = await pullToEnd(during.cursor);
+    const finalPull = await pullToEnd(concurrentPull.cursor);
 
-    expect([...during.ids, ...after.ids]).toEqual([word.recordId, laterWord.recordId]);
+    expect([...concurrentPull.ids, ...finalPull.ids]).toEqual([word.recordId, laterWord.recordId]);
   });
 
   it('gives a continuous puller every record of overlapping pushes', async () => {
-    const batches = Array.from({ length: 40 }, (_, index) =>
-      Array.from({ length: index % 2 ? 1 : 50 }, () => createWord()),
-    );
+    const batches = Array.from({ length: 40 }, (_, index) => createWords(index % 2 ? 1 : 50));
     let { cursor } = await owner.pull();
     let isPushing = true;
     const pushes = Promise.all(batches.map((words) => owner.push(...words))).finally(
@@ -116,7 +116,7 @@ describe('a page', () => {
   });
 
   it('is compressed', async () => {
-    await owner.push(...Array.from({ length: 20 }, () => createWord()));
+    await owner.push(...createWords(20));
     await owner.requestPull().set('accept-encoding', 'gzip').expect('content-encoding', 'gzip');
   });
 });

@@ -12,6 +12,7 @@ import {
   createRestore,
   createVersion,
   createWord,
+  createWords,
   SUPERSEDED,
 } from '../../test/changes.js';
 import {
@@ -49,7 +50,9 @@ describe('last writer wins', () => {
       const { word } = await owner.addWord();
       for (const { field, at } of edits)
         await owner.push(createEdit(word, { [field]: `${at}` }, at));
-      const newest = edits.toSorted((a, b) => a.at - b.at).map(({ field, at }) => [field, `${at}`]);
+      const newest = edits
+        .toSorted((first, second) => first.at - second.at)
+        .map(({ field, at }) => [field, `${at}`]);
       expect(await owner.findRecord(word)).toMatchObject(Object.fromEntries(newest));
     });
     await fc.assert(property, { seed: 1, numRuns: 25 });
@@ -195,8 +198,8 @@ describe('rejection', () => {
 describe('isolation', () => {
   it("keeps another family's record with the same id apart", async () => {
     const { word } = await owner.addWord();
-    const stranger = await createOwner(server);
-    await stranger.push({
+    const otherOwner = await createOwner(server);
+    await otherOwner.push({
       ...createWord({ correctWord: 'other' }),
       recordId: word.recordId,
       updatedAt: 500,
@@ -212,11 +215,11 @@ describe('isolation', () => {
 });
 
 describe('authors', () => {
-  const statedAuthor = { authorId: randomUUID(), authorName: 'Uncle' };
+  const claimedAuthor = { authorId: randomUUID(), authorName: 'Uncle' };
 
   it.each(['normal', 'restore'])("replaces an editor's stated author in %s mode", async (mode) => {
     const editor = await owner.addEditor();
-    const version = createVersion((await owner.addWord()).word, statedAuthor);
+    const version = createVersion((await owner.addWord()).word, claimedAuthor);
     await editor.requestPush([version], { mode });
     expect(await owner.findRecord(version)).toMatchObject({
       authorId: editor.authorId,
@@ -225,8 +228,8 @@ describe('authors', () => {
   });
 
   it("keeps the author of the owner's imported entry", async () => {
-    const { version } = await owner.addWord(statedAuthor);
-    expect(await owner.findRecord(version)).toMatchObject(statedAuthor);
+    const { version } = await owner.addWord(claimedAuthor);
+    expect(await owner.findRecord(version)).toMatchObject(claimedAuthor);
   });
 
   it("stamps the owner's own entry with the account id and display name", async () => {
@@ -240,7 +243,7 @@ describe('authors', () => {
 
   it('keeps the author through an edit', async () => {
     const { version } = await owner.addWord();
-    await owner.push(createEdit(version, statedAuthor));
+    await owner.push(createEdit(version, claimedAuthor));
     expect(await owner.findRecord(version)).toMatchObject({ authorId: owner.authorId });
   });
 
@@ -258,7 +261,6 @@ describe('authors', () => {
 });
 
 describe('the word limit', () => {
-  const createWords = (length: number) => Array.from({ length }, () => createWord());
   let editor: Device;
   beforeEach(async () => {
     await owner.reportSubscription({ unlimitedWords: false });

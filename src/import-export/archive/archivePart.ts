@@ -41,7 +41,7 @@ export interface ExportContext {
 /** One ZIP of an export. `media` lists only files that exist. */
 export interface ArchivePart {
   /** An empty part has room for anything. */
-  hasRoomFor(addition: { byteCount: number; entryCount: number }, limits: ZipLimits): boolean;
+  hasCapacityFor(addition: { byteCount: number; entryCount: number }, limits: ZipLimits): boolean;
   addWord(bundle: WordBundle, media: NamedMedia[]): Promise<void>;
   addDraft(draft: Draft, media: NamedMedia[]): Promise<void>;
   finish(isLastPart: boolean): Promise<void>;
@@ -132,7 +132,7 @@ export async function openArchivePart(
   }
 
   return {
-    hasRoomFor: ({ byteCount, entryCount }, limits) =>
+    hasCapacityFor: ({ byteCount, entryCount }, limits) =>
       pageFiles.length + pageRecordCount === 0 ||
       (zip.byteCount + textByteCount + byteCount <= limits.maxByteCount &&
         zip.entryCount + entryCount <= limits.maxEntryCount),

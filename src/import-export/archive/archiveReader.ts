@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
+import { parseJson } from '@/domain/parseJson';
 import type { Cryptography } from '@/services/crypto/Cryptography';
 import type { RandomAccessFile } from '@/services/files/FileStore';
 
@@ -34,14 +35,6 @@ function assertSafePath(path: string): void {
   }
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(strFromU8(bytes));
-  } catch {
-    return undefined;
-  }
-}
-
 function validateJson<Value>(schema: z.ZodType<Value>, json: unknown, path: string): Value {
   const { data, error } = schema.safeParse(json);
   if (error) throw new ArchiveError('damaged', `${path} is invalid: ${z.prettifyError(error)}`);
@@ -57,7 +50,7 @@ async function readManifest(
   if (calculateCrc32(bytes) !== entry.crc32) {
     throw new ArchiveError('damaged', `${entry.name} does not match its CRC-32`);
   }
-  const json = parseJson(bytes);
+  const json = parseJson(strFromU8(bytes));
   const formatVersion = formatSchema.safeParse(json).data?.formatVersion;
   if (formatVersion === undefined) {
     throw new ArchiveError('foreignZip', `${entry.name} lacks format ${FORMAT_NAME}`);
@@ -127,7 +120,7 @@ export async function openArchive(
     manifest,
     readFile,
     async readPage(file) {
-      const json = parseJson(await readFile(file));
+      const json = parseJson(strFromU8(await readFile(file)));
       const page = validateJson(manifestPageSchema, json, file.path);
       page.files.forEach(findCandidates);
       return page;

@@ -121,7 +121,7 @@ test('recovery brings a phone that restored an older archive up to date', async 
 });
 
 describe('recovery on a phone that has edited an imported archive', () => {
-  async function openDivergedPhones() {
+  async function openPhonesWithConcurrentEdits() {
     const { owner, profileId, wordId } = await openOwner();
     const phone = await openDevice();
     await importBytes(phone.journal, await exportBytes(owner.journal, profileId));
@@ -136,7 +136,7 @@ describe('recovery on a phone that has edited an imported archive', () => {
   }
 
   test('keeps the edits that both phones made to different fields', async () => {
-    const { owner, phone, wordId, versionId, mergePhones } = await openDivergedPhones();
+    const { owner, phone, wordId, versionId, mergePhones } = await openPhonesWithConcurrentEdits();
     const audio = await addRecording(owner.journal);
     await updateWord(owner.journal, wordId, { correctWord: 'pasta' });
     await updateWord(phone.journal, wordId, { meaning: 'dinner' });
@@ -155,7 +155,7 @@ describe('recovery on a phone that has edited an imported archive', () => {
   });
 
   test('sends its deletions', async () => {
-    const { owner, phone, wordId, versionId, mergePhones } = await openDivergedPhones();
+    const { owner, phone, wordId, versionId, mergePhones } = await openPhonesWithConcurrentEdits();
     const id = await addTestVersion(phone.journal, wordId);
     await deleteVersion(phone.journal, versionId);
 
@@ -165,7 +165,7 @@ describe('recovery on a phone that has edited an imported archive', () => {
   });
 
   test('does not bring back a purged word for an edit', async () => {
-    const { owner, phone, wordId, mergePhones } = await openDivergedPhones();
+    const { owner, phone, wordId, mergePhones } = await openPhonesWithConcurrentEdits();
     await deleteWord(owner.journal, wordId);
     await purgeDeletedItem(owner.journal, { entity: 'word', id: wordId });
     await updateWord(phone.journal, wordId, { meaning: 'dinner' });
@@ -223,10 +223,10 @@ test('a file that only an archive still has reaches the family', async () => {
 });
 
 test('an archive from a phone whose clock was ahead undoes no later edit', async () => {
-  let clockLeadMs = 0;
-  const clock = { getTime: () => Date.now() + clockLeadMs };
+  let clockOffsetMs = 0;
+  const clock = { getTime: () => Date.now() + clockOffsetMs };
   const { owner, member, profileId, wordId } = await openFamily({ clock });
-  clockLeadMs = DAY_MS;
+  clockOffsetMs = DAY_MS;
   await updateWord(member.journal, wordId, { meaning: 'lunch' });
   const archive = await exportBytes(member.journal, profileId);
   await syncInOrder(member, owner);

@@ -70,13 +70,13 @@ export function exportArchive(
     let part = await openNextPart();
 
     /** Starts another part unless this one can take `candidates`, and returns those that exist. */
-    async function reserveRoom(candidates: NamedMedia[]): Promise<NamedMedia[]> {
+    async function reserveCapacity(candidates: NamedMedia[]): Promise<NamedMedia[]> {
       onProgress?.(itemCount / (wordIds.length + drafts.length));
       itemCount += 1;
       await yieldIfDue();
       const { media, byteCount } = await findExistingMedia(journal, candidates);
       missingFileCount += candidates.length - media.length;
-      if (!part.hasRoomFor({ byteCount, entryCount: media.length }, partLimits)) {
+      if (!part.hasCapacityFor({ byteCount, entryCount: media.length }, partLimits)) {
         await part.finish(false);
         part = await openNextPart();
       }
@@ -85,11 +85,11 @@ export function exportArchive(
 
     try {
       await forEachWordBundle(journal, { profileId, wordIds }, async (bundle) => {
-        const media = await reserveRoom(nameWordMedia(bundle));
+        const media = await reserveCapacity(nameWordMedia(bundle));
         await part.addWord(bundle, media);
       });
       for (const draft of drafts) {
-        const media = await reserveRoom([nameDraft(draft)]);
+        const media = await reserveCapacity([nameDraft(draft)]);
         if (media.length > 0) await part.addDraft(draft, media);
       }
       await part.finish(true);

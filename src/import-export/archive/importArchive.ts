@@ -2,9 +2,10 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import { JournalError } from '@/domain/JournalError';
 import { getMediaPath, type MediaReference } from '@/domain/media';
-import { isProfileSynced } from '@/storage/archiveRecords';
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { Journal } from '@/storage/Journal';
 import { deleteReleasedMedia, hasMediaFile, releaseMedia } from '@/storage/mediaFiles';
+import { isProfileSynced } from '@/storage/outbox';
 import { findProfile, requireProfile } from '@/storage/profileQueries';
 import { enqueueLostFiles } from '@/storage/sync/mediaQueue';
 
@@ -132,8 +133,8 @@ async function forEachBatch(
   visit: (batch: MediaReference[]) => Promise<void>,
 ): Promise<void> {
   const yieldIfDue = createYielder();
-  for (let offset = 0; offset < references.length; offset += RELEASE_BATCH_FILE_COUNT) {
-    await visit(references.slice(offset, offset + RELEASE_BATCH_FILE_COUNT));
+  for (const batch of splitIntoBatches(references, RELEASE_BATCH_FILE_COUNT)) {
+    await visit(batch);
     await yieldIfDue();
   }
 }

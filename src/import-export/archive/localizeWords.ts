@@ -6,7 +6,7 @@ import type { ArchiveWord } from './manifest';
 import { resolveIds, shiftId, type IdRequest, type ResolvedId } from './recordIds';
 
 /** The profile that receives an archive. */
-export interface ImportTarget {
+export interface TargetProfile {
   profileId: string;
   idOffset: number;
   isSynced: boolean;
@@ -26,7 +26,7 @@ export function shiftRecording(audio: Recording, idOffset: number): Recording {
  */
 async function resolveRecords<Item extends { id: string; deletedAt: number | null }>(
   session: Session,
-  { idOffset, isSynced }: ImportTarget,
+  { idOffset, isSynced }: TargetProfile,
   requests: (Omit<IdRequest, 'archiveId'> & { record: Item })[],
 ): Promise<(ResolvedId & { record: Item; parentId: string })[]> {
   const resolvedIds = await resolveIds(
@@ -45,7 +45,7 @@ async function resolveRecords<Item extends { id: string; deletedAt: number | nul
 /** Gives the archive's words, versions and events the ids that they have in `target`. */
 export async function localizeWords(
   session: Session,
-  target: ImportTarget,
+  target: TargetProfile,
   archiveWords: ArchiveWord[],
 ): Promise<WordBundle[]> {
   const { profileId, idOffset } = target;

@@ -60,10 +60,10 @@ export function mergeWord(archived: WordBundle, stored: WordBundle | undefined):
     }
     const newerFieldNames = fieldNames.filter((name) => {
       const { id } = storedRecord;
-      const leadMs =
+      const timeDifferenceMs =
         (getArchivedTime(id, name) ?? 0) - (getStoredTime(id, name) ?? 0) ||
         archivedRecord.updatedAt - storedRecord.updatedAt;
-      return leadMs > 0 && !isSameValue(archivedRecord[name], storedRecord[name]);
+      return timeDifferenceMs > 0 && !isSameValue(archivedRecord[name], storedRecord[name]);
     });
     if (newerFieldNames.length === 0) return [];
 

@@ -4,9 +4,9 @@ import { encodeHexadecimal } from '@/domain/encodeHexadecimal';
 import { selectParentIds } from '@/storage/archiveRecords';
 import type { Session } from '@/storage/database/Database';
 import type { Journal } from '@/storage/Journal';
-import { readStoredValue } from '@/storage/preferences';
 import { findProfile } from '@/storage/profileQueries';
 
+import { readStoredValue } from '@/storage/readStoredValue';
 import type { Manifest } from './manifest';
 
 // An id that cannot be reused is shifted: an offset is added to its last twelve digits. The new id

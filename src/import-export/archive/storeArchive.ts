@@ -4,11 +4,11 @@ import type { Profile } from '@/domain/types';
 import { insertUnusedDrafts, selectWordBundles, storeProfile } from '@/storage/archiveRecords';
 import type { Session } from '@/storage/database/Database';
 import type { Journal } from '@/storage/Journal';
-import { createUpsertChange, enqueueWork } from '@/storage/outbox';
+import { enqueueProfileEdit, enqueueWork } from '@/storage/outbox';
 import { findProfile } from '@/storage/profileQueries';
 import { applyWordChanges } from '@/storage/wordChanges';
 
-import { localizeWords, shiftMediaId, shiftRecording, type ImportTarget } from './localizeWords';
+import { localizeWords, shiftMediaId, shiftRecording, type TargetProfile } from './localizeWords';
 import type { Manifest, ManifestPage } from './manifest';
 import { mergeWord, type WordMerge } from './mergeWord';
 
@@ -25,7 +25,7 @@ export interface ImportCounts {
 export async function storeArchivedProfile(
   journal: Journal,
   session: Session,
-  { profileId, idOffset }: ImportTarget,
+  { profileId, idOffset }: TargetProfile,
   archivedProfile: Manifest['profile'],
 ): Promise<MediaReference[]> {
   const avatarMediaId = shiftMediaId(archivedProfile.avatarMediaId, idOffset);
@@ -39,10 +39,7 @@ export async function storeArchivedProfile(
   const { name, birthDate, color } = profile;
   const fields = pickChangedFields<Profile>(stored, { name, birthDate, color, avatarMediaId });
   if (Object.keys(fields).length === 0) return [];
-  await enqueueWork(journal, session, profileId, () => ({
-    changes: [createUpsertChange('profile', profile, null, fields)],
-    media: listMediaReferences({ profiles: [{ avatarMediaId: fields.avatarMediaId ?? null }] }),
-  }));
+  await enqueueProfileEdit(journal, session, profile, fields);
   return listMediaReferences({ profiles: [stored] });
 }
 
@@ -54,7 +51,7 @@ function isWordUpdated({ created, edits }: WordMerge): boolean {
 export async function storeManifestPage(
   journal: Journal,
   session: Session,
-  target: ImportTarget,
+  target: TargetProfile,
   page: ManifestPage,
 ): Promise<ImportCounts> {
   const { profileId, idOffset } = target;

@@ -93,8 +93,8 @@ export function exportDictionary(
       const versions = listShownVersions(bundle);
       if (versions.length === 0) return;
       const photoDataUri = await readPhoto(bundle.word.photoMediaId, PHOTO_SIDE_PX);
-      const hasPhotoRoom = photoDataUri === null || photoCount < MAX_VOLUME_PHOTO_COUNT;
-      if (entries.length === MAX_VOLUME_WORD_COUNT || !hasPhotoRoom) await printVolume(false);
+      const hasPhotoCapacity = photoDataUri === null || photoCount < MAX_VOLUME_PHOTO_COUNT;
+      if (entries.length === MAX_VOLUME_WORD_COUNT || !hasPhotoCapacity) await printVolume(false);
       entries.push({ word: bundle.word, versions, photoDataUri });
       if (photoDataUri) photoCount += 1;
       await yieldIfDue();

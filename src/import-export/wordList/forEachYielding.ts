@@ -1,7 +1,8 @@
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import { createYielder } from '../createYielder';
 
 // On Hermes an await costs more than visiting one row.
-const CHUNK_ITEM_COUNT = 50;
+const BATCH_ITEM_COUNT = 50;
 
 /** Like `forEach`, but lets the UI run meanwhile. Throws once `signal` is aborted. */
 export async function forEachYielding<Item>(
@@ -10,8 +11,8 @@ export async function forEachYielding<Item>(
   signal?: AbortSignal,
 ): Promise<void> {
   const yieldIfDue = createYielder(signal);
-  for (let offset = 0; offset < items.length; offset += CHUNK_ITEM_COUNT) {
-    items.slice(offset, offset + CHUNK_ITEM_COUNT).forEach(visitItem);
+  for (const batch of splitIntoBatches(items, BATCH_ITEM_COUNT)) {
+    batch.forEach(visitItem);
     await yieldIfDue();
   }
 }

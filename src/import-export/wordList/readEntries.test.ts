@@ -53,8 +53,8 @@ describe('the order of day and month', () => {
   test.each([
     ['13/04/2025', '2025-04-03'],
     ['04/13/2025', '2025-03-04'],
-  ])('is proved by %s', async (proof, date) => {
-    expect((await resolveDates(['03/04/2025', proof]))[0]).toBe(date);
+  ])('is proved by %s', async (unambiguousDate, date) => {
+    expect((await resolveDates(['03/04/2025', unambiguousDate]))[0]).toBe(date);
   });
 
   test('is not asked when it changes no date', async () => {

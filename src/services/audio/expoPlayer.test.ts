@@ -4,7 +4,7 @@ import { createExpoPlayer } from './expoPlayer';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
-function setUp() {
+function setUpPlayer() {
   jest.resetAllMocks();
   const listeners = new Set();
   const emitStatus = (status) => [...listeners].forEach((listener) => listener(status));
@@ -26,7 +26,7 @@ function setUp() {
 }
 
 test('loads every file into one player that keeps the audio session', async () => {
-  const { player, native } = setUp();
+  const { player, native } = setUpPlayer();
   await player.load('file:///first.m4a');
 
   expect(await player.load('file:///second.m4a')).toEqual({ durationMs: 2500 });
@@ -35,26 +35,26 @@ test('loads every file into one player that keeps the audio session', async () =
 });
 
 test('plays despite the silent switch', async () => {
-  await setUp().player.load('file:///first.m4a');
+  await setUpPlayer().player.load('file:///first.m4a');
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true, allowsRecording: false }),
   );
 });
 
 test('rejects a file that does not load', async () => {
-  const { player, native, emitStatus } = setUp();
+  const { player, native, emitStatus } = setUpPlayer();
   native.replace.mockImplementation(() => emitStatus({ error: 'Source error' }));
   await expect(player.load('file:///damaged.m4a')).rejects.toThrow('Source error');
 });
 
 test('seeks with no tolerance', async () => {
-  const { player, native } = setUp();
+  const { player, native } = setUpPlayer();
   await player.seek(1500);
   expect(native.seekTo).toHaveBeenCalledWith(1.5, 0, 0);
 });
 
 test('reports the end of the file until the next seek', async () => {
-  const { player, emitStatus } = setUp();
+  const { player, emitStatus } = setUpPlayer();
   player.play();
   emitStatus({ didJustFinish: true });
   expect(player.getStatus()).toMatchObject({ positionMs: 1250, outcome: 'finished' });
@@ -64,7 +64,7 @@ test('reports the end of the file until the next seek', async () => {
 });
 
 test('pauses again when the module resumes a paused player', () => {
-  const { player, native, emitStatus } = setUp();
+  const { player, native, emitStatus } = setUpPlayer();
   player.play();
   player.pause();
   emitStatus({ playing: true });

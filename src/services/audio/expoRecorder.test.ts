@@ -12,7 +12,7 @@ jest.mock('expo-audio', () => ({
 
 const URI = 'file:///documents/recording.m4a';
 
-function setUp() {
+function setUpRecorder() {
   const calls = [];
   let listener;
   const emitFinish = (status = {}) =>
@@ -37,7 +37,7 @@ function setUp() {
 afterEach(() => jest.useRealTimers());
 
 test('records mono AAC at 64 kbps into the document directory', async () => {
-  const { recorder, native } = setUp();
+  const { recorder, native } = setUpRecorder();
   await recorder.start(60_000);
 
   expect(native.prepareToRecordAsync.mock.calls[0][0]).toMatchObject({
@@ -58,7 +58,7 @@ test('records mono AAC at 64 kbps into the document directory', async () => {
 });
 
 test('is in recording mode only from before preparing until after stopping', async () => {
-  const { recorder, calls } = setUp();
+  const { recorder, calls } = setUpRecorder();
   const session = await recorder.start(60_000);
 
   expect(await session.stop()).toBe(URI);
@@ -73,7 +73,7 @@ test('is in recording mode only from before preparing until after stopping', asy
 });
 
 test('a second take starts only after the first has left recording mode', async () => {
-  const { recorder, calls } = setUp();
+  const { recorder, calls } = setUpRecorder();
   const session = await recorder.start(60_000);
   await Promise.all([recorder.start(60_000), session.stop()]);
   expect(calls.slice(-4)).toEqual([
@@ -82,14 +82,14 @@ test('a second take starts only after the first has left recording mode', async 
 });
 
 test('a start that fails silently rejects and releases the recorder', async () => {
-  const { recorder, native, calls } = setUp();
+  const { recorder, native, calls } = setUpRecorder();
   native.isRecording = false;
   await expect(recorder.start(60_000)).rejects.toThrow('isRecording');
   expect(calls.slice(-2)).toEqual(['release', 'allowsRecording false']);
 });
 
 test('does not stop again after the native limit', async () => {
-  const { recorder, native, emitFinish } = setUp();
+  const { recorder, native, emitFinish } = setUpRecorder();
   const session = await recorder.start(60_000);
   emitFinish();
 
@@ -99,7 +99,7 @@ test('does not stop again after the native limit', async () => {
 });
 
 test('reports a pause by a call, which has no event', async () => {
-  const { recorder, native } = setUp();
+  const { recorder, native } = setUpRecorder();
   const session = await recorder.start(60_000);
   native.isRecording = false;
   expect(session.getStatus()).toEqual({ isRecording: false, durationMs: 1200, decibels: null });
@@ -109,7 +109,7 @@ test.each([
   ['an error', { hasError: true, error: 'stop failed', url: null }],
   ['a media services reset', { url: null }],
 ])('rejects when the finish event reports %s', async (_, status) => {
-  const { recorder, native, emitFinish } = setUp();
+  const { recorder, native, emitFinish } = setUpRecorder();
   const session = await recorder.start(60_000);
   native.stop.mockImplementation(async () => void setTimeout(() => emitFinish(status)));
 
@@ -119,7 +119,7 @@ test.each([
 
 test('keeps the file when no finish event arrives', async () => {
   jest.useFakeTimers();
-  const { recorder, native } = setUp();
+  const { recorder, native } = setUpRecorder();
   const session = await recorder.start(60_000);
   native.stop.mockResolvedValue(undefined);
 

@@ -19,12 +19,12 @@ test.each([
 
 test('keeps one native listener while subscribers come and go', () => {
   const network = createExpoNetwork();
-  const [formerListener, listener] = [jest.fn(), jest.fn()];
-  network.subscribe(formerListener)();
+  const [removedListener, listener] = [jest.fn(), jest.fn()];
+  network.subscribe(removedListener)();
   network.subscribe(listener);
   addNetworkStateListener.mock.calls[0][0]({ isConnected: false });
 
   expect(addNetworkStateListener).toHaveBeenCalledTimes(1);
-  expect(formerListener).not.toHaveBeenCalled();
+  expect(removedListener).not.toHaveBeenCalled();
   expect(listener).toHaveBeenCalledWith(false);
 });

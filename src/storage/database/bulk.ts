@@ -1,6 +1,7 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { Session } from './Database';
 
 const BATCH_ROW_COUNT = 2000;
@@ -34,8 +35,7 @@ export async function insertRows<Table extends SQLiteTable>(
     .map(([, { name }]) => `"${name}" = excluded."${name}"`);
   const conflictAction = onConflict === 'skip' ? 'nothing' : `update set ${assignments.join()}`;
 
-  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    const batch: Record<string, unknown>[] = rows.slice(offset, offset + BATCH_ROW_COUNT);
+  for (const batch of splitIntoBatches<Record<string, unknown>>(rows, BATCH_ROW_COUNT)) {
     const varyingKeys: string[] = [];
     // Extracting from JSON is most of the cost, so a value that all rows share is bound once.
     const selections = columns.map(([key]) => {

@@ -55,7 +55,7 @@ async function saveCursor(
 }
 
 /** Returns the previous avatar, which no history event keeps. */
-async function storeProfile(
+async function updatePulledProfile(
   session: Session,
   profile: PulledRecords['profiles'][number],
 ): Promise<MediaReference[]> {
@@ -134,7 +134,7 @@ export function storePulledPage(
     const records = rebasePage(ownRecords, pendingChanges);
 
     const [profile] = records.profiles;
-    const avatars = profile ? await storeProfile(session, profile) : [];
+    const avatars = profile ? await updatePulledProfile(session, profile) : [];
     await storeRecords(session, records);
     await insertRows(session, members, records.members, 'update');
     await enqueueTransfers(session, profileId, listMediaReferences(records), 'download');

@@ -91,8 +91,8 @@ export function storePushOutcome(
   );
 
   return journal.database.write(async (session) => {
-    const answeredIds = [...appliedChanges, ...supersededChanges].map(({ id }) => id);
-    await session.delete(outbox).where(isAmong(outbox.id, answeredIds));
+    const acknowledgedIds = [...appliedChanges, ...supersededChanges].map(({ id }) => id);
+    await session.delete(outbox).where(isAmong(outbox.id, acknowledgedIds));
     await updateServerTimestamps(session, appliedChanges);
     await session
       .update(syncedProfiles)

@@ -11,7 +11,7 @@ import { connectOwnerPhone, hashFile, inviteMember, readContent, syncInOrder } f
 import { dropRequest } from '../faults';
 import { TestDevice } from '../TestDevice';
 import { createCrashableDatabase, type CrashableDatabase } from './crashableDatabase';
-import { Ledger } from './Ledger';
+import { TestOracle } from './TestOracle';
 import { createRandom, type Random } from './random';
 import { addWord, pickUserAction, type ActionContext } from './userActions';
 
@@ -30,10 +30,10 @@ export class FamilySimulation {
   /** What happened, for the report of a failure. */
   readonly log: string[] = [];
   private readonly random: Random;
-  private readonly ledger = new Ledger();
+  private readonly oracle = new TestOracle();
   private readonly phones: Phone[] = [];
   private profileId = '';
-  private awayPhone: Phone | undefined;
+  private suspendedPhone: Phone | undefined;
   private textCount = 0;
 
   constructor(
@@ -65,7 +65,7 @@ export class FamilySimulation {
       isOwner: name !== 'member',
       content: await readContent(device),
       random: this.random,
-      ledger: this.ledger,
+      oracle: this.oracle,
       createText: (prefix) => `${prefix}${++this.textCount}`,
     };
   }
@@ -94,7 +94,7 @@ export class FamilySimulation {
     });
   }
 
-  /** While a request travels, the parent may edit, and another phone may edit and sync. */
+  /** During a request, the parent may edit, and another phone may edit and sync. */
   private async interleaveWork(phone: Phone): Promise<void> {
     const otherPhone = this.random.pickItem(this.phones.filter((item) => item !== phone)) as Phone;
     if (this.random.hasChance(60)) return this.runUserAction(phone);
@@ -133,7 +133,7 @@ export class FamilySimulation {
   }
 
   private async syncPhone(phone: Phone, interceptor: Interceptor): Promise<void> {
-    if (phone.isOffline || phone === this.awayPhone) return;
+    if (phone.isOffline || phone === this.suspendedPhone) return;
     const pendingRequests: Promise<unknown>[] = [];
     const { network, sync } = phone.device;
     this.log.push(`${phone.name}: sync`);
@@ -177,17 +177,17 @@ export class FamilySimulation {
   }
 
   /** One phone stops syncing, though its parent keeps using it, or that phone returns. */
-  setPhoneAway(isAway: boolean): void {
-    this.awayPhone = isAway ? this.random.pickItem(this.phones) : undefined;
-    this.log.push(`away: ${this.awayPhone?.name ?? 'none'}`);
+  setPhoneSuspended(isSuspended: boolean): void {
+    this.suspendedPhone = isSuspended ? this.random.pickItem(this.phones) : undefined;
+    this.log.push(`suspended:  ${this.suspendedPhone?.name ?? 'none'}`);
   }
 
   async purgeByDeviceClocks(): Promise<void> {
     for (const { device } of this.phones) await purgeExpiredItems(device.journal);
   }
 
-  /** Ends every fault, syncs, and checks the outcome against a new phone and the ledger. */
-  async verify(): Promise<void> {
+  /** Ends every fault, syncs, and checks the outcome against a new phone and the oracle. */
+  async verifyConvergence(): Promise<void> {
     const devices = this.phones.map(({ device }) => device);
     for (const { network } of devices) {
       network.interceptor = null;
@@ -197,8 +197,8 @@ export class FamilySimulation {
     const { device: newDevice } = await this.addPhone('new');
     await connectOwnerPhone(devices[0] as TestDevice, newDevice);
     const expectedContent = await readContent(newDevice);
-    this.ledger.assertNothingLost(expectedContent);
-    this.ledger.assertNothingResurrected(expectedContent);
+    this.oracle.assertNoContentIsLost(expectedContent);
+    this.oracle.assertNoDeletedWordIsLive(expectedContent);
 
     for (const { name, device } of this.phones) {
       const { phase, waitingCount } = device.status;
@@ -206,8 +206,8 @@ export class FamilySimulation {
       assert.deepEqual({ name, ...(await readContent(device)) }, { name, ...expectedContent });
       for (const reference of listMediaReferences(expectedContent)) {
         const hash = await hashFile(device.journal, reference);
-        if (hash === null && this.ledger.purgedMediaIds.has(reference.mediaId)) continue;
-        const expectedHash = this.ledger.hashByMediaId.get(reference.mediaId);
+        if (hash === null && this.oracle.purgedMediaIds.has(reference.mediaId)) continue;
+        const expectedHash = this.oracle.hashByMediaId.get(reference.mediaId);
         assert.equal(hash, expectedHash, `File ${reference.mediaId} differs on ${name}`);
       }
     }

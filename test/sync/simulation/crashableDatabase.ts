@@ -4,7 +4,7 @@ import { createMemoryDatabase } from '../../support/sqlJsConnection';
 
 export interface CrashableDatabase {
   open(): Promise<DatabaseConnection>;
-  /** After this many more statements the app is dead: every later one fails, ROLLBACK included. */
+  /** After this many more statements the app has crashed: every later one fails, ROLLBACK included. */
   remainingStatementCount: number;
   dispose(): void;
 }

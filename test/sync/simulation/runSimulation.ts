@@ -4,7 +4,7 @@ import type { TestServer } from '../../server/startTestServer';
 import { createHttpEndpoint } from '../endpoints';
 import { FamilySimulation } from './FamilySimulation';
 
-const AWAY_DURATION_MS = 40 * DAY_MS;
+const SUSPENSION_DURATION_MS = 40 * DAY_MS;
 
 export interface SeedFailure {
   seed: number;
@@ -38,18 +38,18 @@ export async function runSimulation(server: TestServer, seeds: number[]): Promis
   await runStage(async (family) => {
     await family.setUp();
     await family.runSteps(20);
-    family.setPhoneAway(true);
+    family.setPhoneSuspended(true);
     await family.runSteps(25);
   });
-  await server.advanceClock(AWAY_DURATION_MS);
-  clockOffsetMs += AWAY_DURATION_MS;
+  await server.advanceClock(SUSPENSION_DURATION_MS);
+  clockOffsetMs += SUSPENSION_DURATION_MS;
   await server.runPurge();
   await runStage(async (family) => {
     await family.purgeByDeviceClocks();
     await family.runSteps(10);
-    family.setPhoneAway(false);
+    family.setPhoneSuspended(false);
     await family.runSteps(15);
-    await family.verify();
+    await family.verifyConvergence();
   });
   for (const family of families) await family.close();
   console.warn = warn;

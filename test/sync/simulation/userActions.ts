@@ -9,7 +9,7 @@ import { updateWord } from '@/storage/words';
 
 import { addTestVersion, addTestWord } from '../../support/journal';
 import { addPhoto, addRecording, hashFile, type JournalContent } from '../family';
-import { getLabel, type Ledger } from './Ledger';
+import { getLabel, type TestOracle } from './TestOracle';
 import type { Random } from './random';
 
 export interface ActionContext {
@@ -18,7 +18,7 @@ export interface ActionContext {
   isOwner: boolean;
   content: JournalContent;
   random: Random;
-  ledger: Ledger;
+  oracle: TestOracle;
   /** Returns a text that the seed has not used yet. */
   createText(prefix: string): string;
 }
@@ -26,16 +26,16 @@ export interface ActionContext {
 const HEARD_ON = '2026-01-01';
 const isLive = ({ deletedAt }: Word | Version): boolean => deletedAt === null;
 
-async function createRecording({ journal, ledger }: ActionContext): Promise<Recording> {
+async function createRecording({ journal, oracle }: ActionContext): Promise<Recording> {
   const audio = await addRecording(journal);
   const { mediaId } = audio;
-  ledger.hashByMediaId.set(mediaId, await hashFile(journal, { mediaId, kind: 'audio' }));
+  oracle.hashByMediaId.set(mediaId, await hashFile(journal, { mediaId, kind: 'audio' }));
   return audio;
 }
 
-async function createPhoto({ journal, ledger }: ActionContext): Promise<string> {
+async function createPhoto({ journal, oracle }: ActionContext): Promise<string> {
   const mediaId = await addPhoto(journal);
-  ledger.hashByMediaId.set(mediaId, await hashFile(journal, { mediaId, kind: 'photo' }));
+  oracle.hashByMediaId.set(mediaId, await hashFile(journal, { mediaId, kind: 'photo' }));
   return mediaId;
 }
 
@@ -47,33 +47,33 @@ async function createVersionInput(context: ActionContext) {
 export async function addWord(context: ActionContext): Promise<void> {
   const input = { ...(await createVersionInput(context)), correctWord: context.createText('w') };
   await addTestWord(context.journal, context.profileId, input);
-  context.ledger.addContent(input.correctWord, [input.childForm, input.audio?.mediaId]);
+  context.oracle.addContent(input.correctWord, [input.childForm, input.audio?.mediaId]);
 }
 
 async function addVersion(context: ActionContext, word: Word): Promise<void> {
   const input = await createVersionInput(context);
   await addTestVersion(context.journal, word.id, input);
-  context.ledger.addContent(getLabel(word), [input.childForm, input.audio?.mediaId]);
+  context.oracle.addContent(getLabel(word), [input.childForm, input.audio?.mediaId]);
 }
 
 async function replaceRecording(context: ActionContext, word: Word, version: Version) {
   const audio = await createRecording(context);
   await updateVersion(context.journal, version.id, { audio });
-  context.ledger.addContent(getLabel(word), [audio.mediaId]);
+  context.oracle.addContent(getLabel(word), [audio.mediaId]);
 }
 
-async function deleteRecord({ journal, ledger, content }: ActionContext, record: Word | Version) {
+async function deleteRecord({ journal, oracle, content }: ActionContext, record: Word | Version) {
   await ('correctWord' in record ? deleteWord : deleteVersion)(journal, record.id);
-  ledger.addDeletion(content, record);
+  oracle.addDeletion(content, record);
 }
 
-async function purgeRecord({ journal, ledger, content }: ActionContext, record: Word | Version) {
+async function purgeRecord({ journal, oracle, content }: ActionContext, record: Word | Version) {
   await purgeDeletedItem(journal, {
     entity: 'correctWord' in record ? 'word' : 'version',
     id: record.id,
   });
   for (const reference of listMediaReferences(content)) {
-    if ((await hashFile(journal, reference)) === null) ledger.purgedMediaIds.add(reference.mediaId);
+    if ((await hashFile(journal, reference)) === null) oracle.purgedMediaIds.add(reference.mediaId);
   }
 }
 
@@ -115,7 +115,7 @@ function listDeletedItemActions(
 ): WeightedAction[] {
   async function restoreRecord(): Promise<void> {
     await (record === word ? restoreWord : restoreVersion)(context.journal, record.id);
-    context.ledger.addRestore(word);
+    context.oracle.addRestore(word);
   }
   return [
     ['restore', 1, restoreRecord],

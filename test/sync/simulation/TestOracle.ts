@@ -33,8 +33,8 @@ function listContentKeys(content: WordRecords, versions: Version[]): string[] {
   return [...liveContent.versions.map(getLabel), ...listRecordingIds(liveContent)];
 }
 
-/** What the people did, kept apart from the engine, to judge the outcome by. */
-export class Ledger {
+/** Records the user actions independently of the engine, and checks the final state against them. */
+export class TestOracle {
   readonly hashByMediaId = new Map<string, string | null>();
   /** Files that someone deleted for good, possibly before any other device had them. */
   readonly purgedMediaIds = new Set<string>();
@@ -67,7 +67,7 @@ export class Ledger {
     this.restoredWordLabels.add(getLabel(word));
   }
 
-  assertNothingLost(content: JournalContent): void {
+  assertNoContentIsLost(content: JournalContent): void {
     const liveWordIds = content.words.flatMap(({ id, deletedAt }) =>
       deletedAt === null ? id : [],
     );
@@ -84,7 +84,7 @@ export class Ledger {
   }
 
   /** A deleted word may be live only through a restore, or content that its deleter had not seen. */
-  assertNothingResurrected(content: JournalContent): void {
+  assertNoDeletedWordIsLive(content: JournalContent): void {
     const liveLabels = content.words.filter(({ deletedAt }) => deletedAt === null).map(getLabel);
     for (const { wordLabel, seenKeys } of this.wordDeletions) {
       if (!liveLabels.includes(wordLabel) || this.restoredWordLabels.has(wordLabel)) continue;

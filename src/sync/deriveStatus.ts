@@ -49,7 +49,7 @@ function getPhase(state: SyncState, activity: Activity, hasActiveProfile: boolea
   return state.profiles.some(({ isStorageFull }) => isStorageFull) ? 'storageFull' : 'upToDate';
 }
 
-export function describeStatus(
+export function deriveStatus(
   state: SyncState,
   activity: Activity,
 ): Omit<SyncStatus, 'progress' | 'lastSyncedAt'> {
