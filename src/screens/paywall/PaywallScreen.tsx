@@ -71,24 +71,27 @@ export function PaywallScreen({ neededFeature }: { neededFeature?: PaidFeature }
   const isRestoring = transaction.isRunning && transaction.request === 'restore';
   const catalogFailure =
     catalogQuery.isError && !catalogQuery.isFetching && classifyStoreError(catalogQuery.error);
+  const canRestore = catalogFailure !== 'unavailable';
 
   return (
     <FormSheet
       title={title}
       isTitleHidden
       footer={
-        <>
-          <TransactionNotice transaction={{ ...transaction, outcome }} />
-          {catalogFailure !== 'unavailable' && (
-            <Button
-              label="Restore purchases"
-              variant="plain"
-              isBusy={isRestoring}
-              isDisabled={transaction.isRunning && !isRestoring}
-              onPress={() => transaction.start('restore')}
-            />
-          )}
-        </>
+        (canRestore || outcome) && (
+          <>
+            <TransactionNotice transaction={{ ...transaction, outcome }} />
+            {canRestore && (
+              <Button
+                label="Restore purchases"
+                variant="plain"
+                isBusy={isRestoring}
+                isDisabled={transaction.isRunning && !isRestoring}
+                onPress={() => transaction.start('restore')}
+              />
+            )}
+          </>
+        )
       }
     >
       <SheetHeadline title={title} message={message} />
