@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useNavigation } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -16,7 +16,7 @@ import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast';
 import { useTextActions } from '@/components/useTextActions';
 import { formatCount } from '@/domain/formatting';
-import { useSyncMutation, useSyncStatusReader } from '@/hooks/useSync';
+import { useSyncMutation, useSyncStatus, useSyncStatusReader } from '@/hooks/useSync';
 import type { RecoveryResult } from '@/sync/SyncEngine';
 
 const TITLE = 'Enter your recovery code';
@@ -37,7 +37,9 @@ export function RecoverScreen(): ReactNode {
   const { pasteText } = useTextActions();
   const navigation = useNavigation();
   const readStatus = useSyncStatusReader();
-  const [initialAccountState] = useState(() => readStatus().accountState);
+  const hasBackup = useSyncStatus(
+    ({ accountState }) => accountState === 'connected' || accountState === 'lapsed',
+  );
   const recovery = useSyncMutation((sync, code: string) => sync.recover(code));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
@@ -73,7 +75,7 @@ export function RecoverScreen(): ReactNode {
         title={TITLE}
         message="You saved it when you started syncing. It brings your journals to this phone."
       />
-      {(initialAccountState === 'connected' || initialAccountState === 'lapsed') && (
+      {hasBackup && (recovery.isIdle || recovery.isError) && (
         <Notice
           tone="warning"
           message="This phone already has a backup. Another code switches it to that one, and your journals stay on this phone. The current backup is deleted, unless someone else uses it or sync is paused. Then only its own code opens it, so make sure you’ve saved that."

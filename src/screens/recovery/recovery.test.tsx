@@ -178,3 +178,13 @@ describe('connected phones', () => {
     await waitFor(() => expect(sync.status.getState().isPhoneReviewNeeded).toBe(false));
   });
 });
+
+test('the recovery form warns of the current backup, also if that starts while it is open', async () => {
+  const setup = createSyncSetup();
+  await seedJournal(setup);
+  renderApp({ services: setup.services, initialUrl: '/recover' });
+  await screen.findByLabelText('Recovery code');
+  await act(() => setup.services.billing.grantProducts('syncMonthly'));
+
+  expect(await screen.findByText(/The current backup is deleted/)).toBeOnTheScreen();
+});
