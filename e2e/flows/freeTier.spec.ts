@@ -2,12 +2,12 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { loadSampleFamily } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 import { getButton, pressButton } from '../support/pressButton';
 import { recordTake } from '../support/recording';
 import { saveWord } from '../support/wordForms';
 import { createChild } from '../support/wordList';
 
-const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
 const getDeliveredNotifications = (page: Page) =>
   page.evaluate(async () => (await devControls.notifications.getState()).delivered);
 const setTime = (page: Page, time: string) =>
@@ -51,7 +51,7 @@ test('a whole free-tier flow requests nothing but the app’s own files', async 
 
   await test.step('a year later one reminder arrives, and its tap opens Memories', async () => {
     await pressButton(page, 'Back');
-    await getTab(page, 'Settings').click();
+    await openTab(page, 'Settings');
     await page.getByRole('switch', { name: 'Reminder' }).click();
     await expect
       .poll(() => page.evaluate(() => devControls.notifications.listScheduledIds()))

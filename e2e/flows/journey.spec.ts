@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { pickFile, saveSharedFile } from '../support/files';
+import { openTab } from '../support/openTab';
 import { getButton, pressButton } from '../support/pressButton';
 import { recordTake } from '../support/recording';
 import {
@@ -15,8 +16,6 @@ import { saveWord } from '../support/wordForms';
 import { createChild } from '../support/wordList';
 
 test.use({ viewport: { width: 375, height: 667 }, deviceScaleFactor: 1 });
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function saveListedWord(page: Page, childForm: string, correctWord: string) {
   await saveWord(page, childForm, correctWord);

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { pickFile } from '../support/files';
 import { loadSampleFamily } from '../support/journal';
+import { openTab } from '../support/openTab';
 import { getButton, pressButton } from '../support/pressButton';
 import { measurePlayback, MIN_SPEECH_PEAK, recordTake } from '../support/recording';
 import {
@@ -117,9 +118,9 @@ test('acceptance 11: a version that the invitee records appears and plays on the
     timeout: LIVE_UPDATE_TIMEOUT_MS,
   });
   await expectAudiblePlayback(owner, /^Play sketti from/);
-  await owner.getByRole('tab', { name: 'History' }).click();
+  await openTab(owner, 'History');
   await expect(owner.getByText(/^Grandma · Today/)).toBeVisible();
-  await invitee.getByRole('tab', { name: 'History' }).click();
+  await openTab(invitee, 'History');
   await expect(invitee.getByText(/^Mum · Today/)).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { pickFile } from '../support/files';
 import { failDatabaseWrites, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 import { getButton, pressButton } from '../support/pressButton';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/word-lists';
@@ -96,7 +97,7 @@ test('the word limit, long text and rows with problems', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: /^shoe/ })).toBeInViewport();
   await captureScreen(page, 'import-list-rows');
 
-  await page.getByRole('tab', { name: '3 problems' }).click();
+  await openTab(page, '3 problems');
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'import-list-problems');
 });

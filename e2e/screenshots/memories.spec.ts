@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 
 async function openSampleMemories(page: Page) {
   await openApp(page, '/memories');
@@ -64,7 +65,7 @@ for (const [name, behavior] of [
   test(name, async ({ page }) => {
     await openApp(page, '/settings');
     await breakJournalReads(page, behavior);
-    await page.getByRole('tab', { name: 'Memories' }).click();
+    await openTab(page, 'Memories');
     await expect(page.getByLabel('Loading').or(page.getByText('This didn’t load'))).toBeVisible();
     await captureScreen(page, `memories-${name}`);
   });

@@ -4,6 +4,7 @@ import { DAY_MS } from '@/domain/calendarDate';
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 
 const openRow = (page: Page, label: string) =>
   page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
@@ -14,7 +15,7 @@ test('settings and reminders', async ({ page }) => {
     await devControls.loadSampleFamily();
     await devControls.application.journal.preferences.update({ authorName: 'Mum' });
   });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Reminder' }).click();
   await captureScreen(page, 'settings-full');
 

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { captureScreen, captureWhenShown } from '../support/captureScreen';
 import { breakJournalReads, loadSampleFamily, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 import { pressButton } from '../support/pressButton';
 import {
   enterRecoveryCode,
@@ -34,7 +35,7 @@ test('without a backup', async ({ openPhone }) => {
 test('the first backup and its connection states', async ({ openPhone, server }) => {
   const page = await openPhone();
   const { profileIds } = await loadSampleFamily(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, /^Sync/);
   let releaseUploads!: () => void;
   const uploadGate = new Promise<void>((resolve) => (releaseUploads = resolve));

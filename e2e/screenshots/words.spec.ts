@@ -5,6 +5,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { breakJournalReads, failDatabaseWrites, runSql } from '../support/journal';
 import { openApp } from '../support/openApp';
+import { openTab } from '../support/openTab';
 import { pressButton } from '../support/pressButton';
 import { choosePhoto, fillWord, keepTake, openCamera } from '../support/wordForms';
 import { openSampleWordList } from '../support/wordList';
@@ -126,7 +127,7 @@ test('editing and History', async ({ page }) => {
   await choosePhoto(page, SAMPLE_PHOTO);
   await expect(page.getByRole('button', { name: 'Choose photo' })).toBeEnabled();
   await pressButton(page, 'Save');
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await runSql(
     page,
     `update history_events set author_id = 'other', author_name = 'Grandma' where type = 'edited'`,

@@ -11,7 +11,7 @@ function readMediaData(bytes: Uint8Array) {
 }
 
 test.each(['aac.m4a', 'aac-faststart.m4a', 'aac-fragmented.m4a'])(
-  'cuts %s to the range, with less than 100 ms to spare',
+  'cuts %s to the range, with less than 100 ms of excess',
   (fileName) => {
     const info = inspectAudioFile(cutRecording(readAudioFixture(fileName), RANGE));
 

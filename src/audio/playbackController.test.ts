@@ -134,7 +134,7 @@ test('a sequence skips missing files and reports them once', async () => {
   expect([...failures]).toEqual([{ reason: 'missing' }]);
 });
 
-test('a sequence gives up when the player refuses every item', async () => {
+test('a sequence stops when the player refuses every item', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const { playback, player, first, getState } = await setUpController();
   const play = jest.spyOn(player, 'play').mockImplementation(() => {

@@ -19,7 +19,7 @@ const END_MARGIN_MS = 100;
 export interface PlaybackItem {
   /** Identifies the control that plays it; unique on its screen. */
   id: string;
-  /** History knows a replaced recording only by its media id. */
+  /** History identifies a replaced recording only by its media id. */
   audio: Pick<Recording, 'mediaId'> & Partial<Recording>;
 }
 

@@ -46,7 +46,7 @@ const FREE_TIER: EntitlementState = {
   hasVerificationFailed: false,
 };
 
-// Only the store can tell a lapse from a renewal, so the expiry is compared with its last answer.
+// Only the store distinguishes a lapse from a renewal, so the expiry is compared with its response.
 function getSubscriptionStatus(cache: EntitlementCache, isValid: boolean): SubscriptionStatus {
   if (cache.syncExpiresAt === null) return 'none';
   if (cache.syncExpiresAt <= cache.lastVerifiedAt) return 'ended';

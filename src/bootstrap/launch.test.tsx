@@ -66,7 +66,7 @@ describe('first screen', () => {
     expect(screen).toHavePathname('/');
   });
 
-  test('a deep link replaces the last-used child and has a way back', async () => {
+  test('a deep link replaces the last-used child and allows back navigation', async () => {
     const { services } = await seedLastProfile();
     renderApp({ services, initialUrl: '/profiles/new' });
     await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());

@@ -93,7 +93,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-/** Below this width, in units of the text size, a button would leave the label too little room. */
+/** Below this width, in units of the text size, a button would leave the label too little space. */
 const MIN_WIDTH_FOR_INLINE_BUTTON = 340;
 
 interface ButtonRowProps extends ContentProps {

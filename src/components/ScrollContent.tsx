@@ -9,7 +9,7 @@ import { contentColumn, spacing } from '@/theme';
 
 import { ScrollIntoViewContext } from './useScrollIntoView';
 
-// Leaves room for the focused field's error above the keyboard.
+// Leaves space for the focused field's error above the keyboard.
 const KEYBOARD_MARGIN = 56;
 
 interface Props extends Omit<ScrollViewProps, 'onLayout'> {

@@ -87,7 +87,7 @@ export async function cleanUpOrphanFiles(
   journal: Journal,
   options: OrphanCleanupOptions,
 ): Promise<void> {
-  // Interrupted deletions finish first, or their recordings would come back as drafts.
+  // Interrupted deletions finish first, or their recordings would be recovered as drafts.
   const releasedReferences = await journal.database.read((session) =>
     session.select().from(releasedMedia).where(lt(releasedMedia.releasedAt, options.launchedAt)),
   );

@@ -35,7 +35,7 @@ export async function enqueueWork(
     id: journal.cryptography.createId(),
     profileId,
   }));
-  // A word's rejected changes go out again with its new ones, which must not overtake them.
+  // A word's rejected changes are resent with its new ones, which must not overtake them.
   const wordIds = [...new Set(changes.flatMap(({ wordId }) => wordId ?? []))];
   await session
     .update(outbox)

@@ -8,7 +8,7 @@ export type SyncPhase =
   | 'noServer'
   | 'disconnected'
   | 'lapsed'
-  /** These two give way to the phases below while a joined profile syncs. */
+  /** The phases below override these two while a joined profile syncs. */
   | 'notSubscribed'
   | 'turnedOff'
   | 'offline'

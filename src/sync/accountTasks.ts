@@ -121,7 +121,7 @@ export function deleteMember(context: SyncContext, token: string, id: string): P
   );
 }
 
-/** Tells the server that the owner deleted a profile, or that a member deleted their copy. */
+/** Reports to the server that the owner deleted a profile, or that a member deleted their copy. */
 export async function sendProfileRemoval(
   context: SyncContext,
   state: SyncState,

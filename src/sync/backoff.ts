@@ -21,7 +21,7 @@ export interface Backoff {
   /** Returns the failure that `key` is waiting out, if there is one. */
   getBlockingFailure(key: string): Failure | undefined;
   addFailure(key: string, error: unknown): void;
-  /** Forgets the failures of `key`, or of all keys. */
+  /** Clears the failures of `key`, or of all keys. */
   reset(key?: string): void;
 }
 

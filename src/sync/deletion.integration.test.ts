@@ -150,7 +150,7 @@ describe('deleting', () => {
     await expect(restoreWord(owner.journal, wordId)).resolves.toBeUndefined();
   });
 
-  test('a word deleted during a lapse expires, and stays gone after a renewal', async () => {
+  test('a word deleted during a lapse expires, and is not re-created by a renewal', async () => {
     const { owner, wordId, recording } = await openOwner();
     owner.verifySubscription('ended');
     await owner.sync.syncNow();

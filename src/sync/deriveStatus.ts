@@ -58,7 +58,7 @@ export function deriveStatus(
     const profileState = getProfileState(profile, state);
     return { profileId, role, state: profileState, waitingCount, rejectedCount, incomingFileCount };
   });
-  // A profile that has stopped on its own explains itself, and would keep the totals above zero.
+  // A profile with a stop reason has its own status, and would keep the totals above zero.
   const countedProfiles = state.profiles.filter(({ stopReason }) => stopReason === null);
   const sumCounts = (key: keyof SyncCounts): number =>
     countedProfiles.reduce((total, profile) => total + profile[key], 0);

@@ -125,7 +125,7 @@ function planProfileTask(context: SyncContext, session: ProfileSession): SyncTas
     try {
       return { transferredFileCount: await transferMedia(context, session) };
     } catch (error) {
-      // A download's failure has no error code. A pull tells whether access has ended.
+      // A download's failure has no error code. A pull shows whether access has ended.
       pulledProfileIds.delete(profileId);
       throw error;
     }

@@ -31,7 +31,7 @@ async function getOwnInviteKey({ journal }: SyncContext, code: string): Promise<
   return `sync.ownInvite.${hash}`;
 }
 
-/** Runs the account's tasks and then the profile's records, so that the server knows the profile. */
+/** Runs the account's tasks and then the profile's records, so that the server has the profile. */
 async function uploadProfile(context: SyncContext, profileId: string): Promise<ProfileSession> {
   for (;;) {
     const session = requireSession(await runAccountTasks(context), profileId);

@@ -12,7 +12,7 @@ import type { SyncContext } from './SyncContext';
 import { SyncError } from './SyncError';
 import type { ProfileSession } from './syncState';
 
-/** Ends a membership for good. The copy becomes read-only until a new invite is accepted. */
+/** Ends a membership permanently. The copy becomes read-only until a new invite is accepted. */
 export async function endMembership(
   { journal, credentials }: SyncContext,
   profileId: string,

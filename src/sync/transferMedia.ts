@@ -24,7 +24,7 @@ import { hasErrorCode, SyncError } from './SyncError';
 import type { ProfileSession } from './syncState';
 
 export const MEDIA_CONCURRENCY = 4;
-/** Records sync between batches, so a long media queue does not hold up an edit. */
+/** Records sync between batches, so a long media queue does not delay an edit. */
 const BATCH_FILE_COUNT = 16;
 /** Twice the size of a full-length recording. It sets a download's timeout. */
 const EXPECTED_FILE_BYTE_COUNT = 1_000_000;

@@ -75,7 +75,7 @@ it('purges a deleted version and keeps its word', async () => {
   expect(await owner.findRecord(word)).toMatchObject({ deletedAt: null });
 });
 
-it('spares a word that is restored while the purge waits for the lock', async () => {
+it('keeps a word that is restored while the purge waits for the lock', async () => {
   const { word } = await addDeletedWord();
   const releaseLock = await holdProfileLock(owner);
   const restore = owner.push(createRestore(word));

@@ -50,7 +50,7 @@ describe('rotation', () => {
     );
   });
 
-  it('keeps out a member who was removed after the dump', async () => {
+  it('rejects a member who was removed after the dump', async () => {
     const editor = await owner.addEditor();
     await server.createDump();
     await owner.removeMember(editor.authorId);

@@ -17,7 +17,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A decorative picture of the recording's trim range. */
+/** A decorative graph of the recording's trim range. */
 export function Waveform({ audio, color, itemId, height = 28, style }: Props): ReactNode {
   const positionMs = useItemPositionMs(itemId);
   return (

@@ -16,7 +16,7 @@ interface Props {
   mediaId: string;
   /** Without it the image is decorative. */
   label?: string;
-  /** A large image has room to say that its file is missing. */
+  /** A large image has space to say that its file is missing. */
   isLarge?: boolean;
   contentFit?: 'cover' | 'contain';
   /** Sets the size and the corner radius. */

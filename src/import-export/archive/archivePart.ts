@@ -40,7 +40,7 @@ export interface ExportContext {
 
 /** One ZIP of an export. `media` lists only files that exist. */
 export interface ArchivePart {
-  /** An empty part has room for anything. */
+  /** An empty part accepts any size. */
   hasCapacityFor(addition: { byteCount: number; entryCount: number }, limits: ZipLimits): boolean;
   addWord(bundle: WordBundle, media: NamedMedia[]): Promise<void>;
   addDraft(draft: Draft, media: NamedMedia[]): Promise<void>;

@@ -125,7 +125,7 @@ describe('merging', () => {
     await expectNoChange(otherJournal, await exportBytes(journal, profileId));
   });
 
-  test('a draft that has been named since does not come back', async () => {
+  test('a draft that has been named since is not re-created', async () => {
     const { journal, profileId } = await setUpDevices();
     const { audio } = await createDraft(journal, profileId, await addTestRecording(journal));
     const archive = await exportBytes(journal, profileId);
@@ -199,7 +199,7 @@ describe('permanently deleted records', () => {
     await expectNoChange(journal, laterArchive);
   });
 
-  test('a word that the archive holds as deleted stays gone', async () => {
+  test('a word that the archive holds as deleted is not re-created', async () => {
     const { journal, profileId, wordId } = await setUpDevices();
     await deleteWord(journal, wordId);
     const archive = await exportBytes(journal, profileId);

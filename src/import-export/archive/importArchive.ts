@@ -143,7 +143,7 @@ async function applyArchive(context: ImportContext, staged: StagedArchive): Prom
   const { journal, directory, yieldIfDue } = context;
   const releasedMedia = [...staged.newMedia];
   // If the app ends before the commit, the marks make the next launch delete these files. Unmarked
-  // recordings would come back as drafts.
+  // recordings would be recovered as drafts.
   await journal.database.write((session) =>
     forEachBatch(releasedMedia, (batch) => releaseMedia(journal, session, batch)),
   );

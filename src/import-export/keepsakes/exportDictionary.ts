@@ -57,7 +57,7 @@ export function exportDictionary(
     async function readPhoto(mediaId: string | null, maxSidePx: number): Promise<string | null> {
       if (mediaId === null) return null;
       const uri = await getMediaUri(journal, { mediaId, kind: 'photo' });
-      // One photo that does not decode must not cost the parent the whole book.
+      // One photo that does not decode must not fail the whole export.
       const thumbnailUri =
         uri && (await photoEncoder.encodePhoto(uri, maxSidePx).catch(() => null));
       if (!thumbnailUri) {

@@ -24,7 +24,7 @@ async function seedFamily() {
   return { services, journal, ...seeded };
 }
 
-/** Holds up each read of a whole file from `store` until the returned function is called. */
+/** Blocks each read of a whole file from `store` until the returned function is called. */
 function pauseReads(store: TestServices['cache']) {
   const { readBytes } = store;
   let resume = () => {};

@@ -12,7 +12,7 @@ import { spacing, useProfilePalette, useTheme } from '@/theme';
 import { buildMonotonicPath, listCountTicks, listLabelIndexes } from './chartScale';
 
 const PLOT_HEIGHT = 200;
-// Room for the count labels above their grid lines, and for the outermost month labels.
+// Space for the count labels above their grid lines, and for the outermost month labels.
 const PLOT_PADDING = { top: 36, horizontal: 20, bottom: 8 };
 const MONTH_LABEL_SPACING = 68;
 const MAX_LABEL_FONT_SCALE = 1.3;

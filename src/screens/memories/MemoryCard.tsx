@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   texts: { flex: 1 },
   word: { flexGrow: 1, flexShrink: 1 },
-  // It gives up its width before a long word has to wrap.
+  // It shrinks before a long word has to wrap.
   waveform: { width: 76, flexShrink: 1000, overflow: 'hidden' },
 });

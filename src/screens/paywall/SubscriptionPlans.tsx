@@ -78,7 +78,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.dividerColor,
     borderRadius: radii.field,
   },
-  // The padding gives way to the thicker border, so that the text does not move.
+  // The padding shrinks by the border's extra width, so that the text does not move.
   selectedPlan: {
     paddingHorizontal: spacing.medium - 1,
     paddingVertical: spacing.small,

@@ -64,7 +64,7 @@ test('denied permission turns the reminder off with a note that opens the system
   expect(services.device.openSettings).toHaveBeenCalled();
 });
 
-test('the permission note goes away once notifications are allowed', async () => {
+test('the permission note is hidden once notifications are allowed', async () => {
   const services = createTestServices();
   await services.notifications.configure({ promptAnswer: 'denied' });
   renderApp({ services, initialUrl: '/settings' });

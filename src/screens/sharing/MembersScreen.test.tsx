@@ -112,7 +112,7 @@ describe('a member', () => {
     expect(screen.queryByRole('button', { name: /Invite|Remove/ })).toBeNull();
   });
 
-  test('can restore a deleted word but not delete it for good', async () => {
+  test('can restore a deleted word but not purge it', async () => {
     const { journal, wordId } = await renderMember();
     await act(() => deleteWord(journal, wordId));
     await navigateTo('/settings/recently-deleted');

@@ -1,6 +1,6 @@
 import { getMaxFontScale, typography, type TextVariant } from '@/theme';
 
-// Nunito ExtraBold's average lower-case advance, with some room to spare.
+// Nunito ExtraBold's average lower-case advance, plus a margin.
 const NARROW_CHARACTER_EM = 0.58;
 // East Asian scripts and emoji, whose characters are one em wide, start here.
 const FIRST_WIDE_CODE_POINT = 0x2e80;

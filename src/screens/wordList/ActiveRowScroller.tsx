@@ -16,7 +16,7 @@ function scrollToRow(list: FlashListRef<WordSummary>, index: number): void {
   if (index < startIndex || index > endIndex) {
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   } else if (index >= endIndex - 1) {
-    // The last two visible rows have no room for the player. `scrollToIndex` would not help the
+    // The last two visible rows have no space for the player. `scrollToIndex` would not help the
     // final row, because it never scrolls into the list's footer.
     const rowOffset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
     list.scrollToOffset({ offset: rowOffset - list.getWindowSize().height / 3, animated: true });

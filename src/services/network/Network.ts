@@ -23,7 +23,7 @@ export interface SocketListeners {
   /** Also called after each reconnection. Events in between are not delivered. */
   onConnect(): void;
   onProfileChanged(profileId: string): void;
-  /** The server refused or ended the connection. A request tells why. */
+  /** The server refused or ended the connection. A request returns the reason. */
   onRefused(): void;
 }
 

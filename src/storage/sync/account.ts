@@ -49,7 +49,7 @@ export function connectAccount(
   });
 }
 
-/** Forgets what the deleted account held. The journal stays. */
+/** Clears the deleted account's sync state. The journal stays. */
 export function turnOffAccount(journal: Journal): Promise<void> {
   return journal.database.write(async (session) => {
     await unenrollOwnedProfiles(session);

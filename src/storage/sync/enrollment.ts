@@ -22,7 +22,7 @@ import {
   versions,
 } from '../schema';
 
-/** Schedules a full upload and forgets what the server was known to hold. The outbox stays. */
+/** Schedules a full upload and clears the known server state. The outbox stays. */
 async function beginFullUpload(
   session: Session,
   profileId: string,

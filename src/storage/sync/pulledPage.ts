@@ -84,7 +84,7 @@ async function storeServerMedia(
   await enqueueLostFiles(session, profileId, purgedIds.media);
 }
 
-/** Words that were rejected for the limit go out again once there is room. */
+/** Words that were rejected for the limit are re-queued once the profile is below it. */
 async function storeWordLimit(
   session: Session,
   profileId: string,

@@ -63,7 +63,7 @@ async function updateServerTimestamps(
   }
 }
 
-/** Nobody could retry the rejected change of a record that this device has deleted for good. */
+/** The rejected change of a record that this device has purged cannot be retried. */
 function deleteObsoleteRejections(session: Session): PromiseLike<unknown> {
   return session.run(sql`
     delete from outbox where rejection_code is not null and entity != 'profile'

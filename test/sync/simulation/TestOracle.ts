@@ -36,7 +36,7 @@ function listContentKeys(content: WordRecords, versions: Version[]): string[] {
 /** Records the user actions independently of the engine, and checks the final state against them. */
 export class TestOracle {
   readonly hashByMediaId = new Map<string, string | null>();
-  /** Files that someone deleted for good, possibly before any other device had them. */
+  /** Files that someone purged, possibly before any other device had them. */
   readonly purgedMediaIds = new Set<string>();
   /** The word label of each version label and recording id. */
   private readonly wordLabelByKey = new Map<string, string>();
