@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { BottomFade } from './BottomFade';
 import { FloatingSurface } from './FloatingSurface';
 import { Touchable } from './Touchable';
 
@@ -13,8 +14,15 @@ const TAB_ICON_SIZE = 24;
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const bottomMargin = Math.max(insets.bottom - 8, spacing.large);
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom - 8, spacing.large) }]}>
+    <View style={[styles.container, { paddingBottom: bottomMargin }]}>
+      <BottomFade
+        background="groupedBackground"
+        height={bottomMargin + sizes.tabBar + spacing.medium}
+        opaqueOffset={0.35}
+        style={styles.fade}
+      />
       <FloatingSurface role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
@@ -46,9 +54,11 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     left: 0,
     right: 0,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { left: 0, right: 0, bottom: 0 },
   bar: { flexDirection: 'row', height: sizes.tabBar, padding: spacing.tiny },
   tab: {
     width: 94,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { BottomFade } from '@/components/BottomFade';
 import { RoundButton } from '@/components/RoundButton';
 import { showErrorToast, showFailureToast, showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
@@ -10,7 +10,7 @@ import type { ProfileSummary } from '@/domain/views';
 import { useAddRoutes } from '@/hooks/useAddRoutes';
 import { usePlayAll } from '@/hooks/usePlayAll';
 import { type WordFilter } from '@/hooks/useWordList';
-import { createStyles, radii, shadows, sizes, spacing, useTheme } from '@/theme';
+import { createStyles, radii, shadows, sizes, spacing } from '@/theme';
 
 const FADE_HEIGHT = 28;
 
@@ -43,24 +43,6 @@ function PlayAllButton({
   );
 }
 
-/** Fades out the rows that scroll beneath the toolbar. */
-function ListFade(): ReactNode {
-  const { screenBackground } = useTheme().colors;
-  return (
-    <View aria-hidden style={useStyles().fade}>
-      <Svg width="100%" height={FADE_HEIGHT}>
-        <Defs>
-          <LinearGradient id="listFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={screenBackground} stopOpacity={0} />
-            <Stop offset="1" stopColor={screenBackground} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#listFade)" />
-      </Svg>
-    </View>
-  );
-}
-
 interface Props {
   profile: ProfileSummary;
   filter: WordFilter;
@@ -73,7 +55,7 @@ export function WordListToolbar({ profile, filter, onAdd }: Props): ReactNode {
   const { openNewWord } = useAddRoutes();
   return (
     <View style={styles.toolbar}>
-      <ListFade />
+      <BottomFade background="screenBackground" height={FADE_HEIGHT} style={styles.fade} />
       <PlayAllButton filter={filter} isDisabled={profile.wordCount === 0} />
       {!profile.isReadOnly && (
         <>
@@ -113,11 +95,9 @@ const useStyles = createStyles((colors) => ({
   },
   // The offsets undo the padding of the screen's footer.
   fade: {
-    position: 'absolute',
     top: -FADE_HEIGHT - spacing.small,
     left: -spacing.large,
     right: -spacing.large,
-    pointerEvents: 'none',
   },
   recordButton: {
     width: sizes.recordButton,
