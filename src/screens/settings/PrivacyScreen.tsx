@@ -11,7 +11,7 @@ export function PrivacyScreen(): ReactNode {
         <ListRow
           icon="phone"
           label="It stays on this phone"
-          description="Words, recordings and photos are kept on this phone, and in the phone’s own backup if you use one."
+          description="Words, recordings and photos are kept on this phone, and in the phone’s own backup if you use one. Android’s cloud backup leaves out a journal larger than 25 MB, so export an archive now and then."
         />
         <ListRow
           icon="lock"

@@ -40,7 +40,10 @@ function NewVersionForm({
       onSave={saveVersion}
     >
       <WordCaption correctWord={word.correctWord} />
-      <VersionFields profile={profile} />
+      <VersionFields
+        profile={profile}
+        childFormProps={{ placeholder: `Last time: “${word.currentVersion.childForm}”` }}
+      />
     </EntryForm>
   );
 }

@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/useToday';
 
 interface Props {
   profile: ProfileSummary;
-  /** Return-key behaviour of the child's-form input. */
+  /** Overrides for the child's-form input. */
   childFormProps?: TextInputProps;
   /** Text fields that follow the child's form in its group. */
   extraFields?: ReactNode[];
