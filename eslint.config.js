@@ -39,7 +39,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: testFiles, languageOptions: { globals: globals.jest } },
+  // tsc skips the tests, so this is what reports their stale imports.
+  {
+    files: testFiles,
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/named': 'error' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: testFiles,

@@ -6,5 +6,5 @@ const appConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 module.exports = {
   ...appConfig,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single' },
 };
