@@ -60,7 +60,8 @@ test('acceptance 10: offline, a child and a word with audio and a photo are save
 
   await openNewWordForm(page);
   await pressButton(page, 'Record how it sounds');
-  await keepTake(page);
+  // The slider counts whole seconds, and must stay above 0 for longer than a polling interval.
+  await keepTake(page, 3);
   await takePhoto(page);
   await saveTestWord(page);
 

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { pickFile } from './files';
 import { pressButton } from './pressButton';
+import { waitForTakeDuration } from './recording';
 
 export async function fillWord(page: Page, childForm: string, correctWord: string) {
   await page.getByLabel(/^How .* says it$/).fill(childForm);
@@ -23,9 +24,9 @@ export async function openCamera(page: Page) {
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
 }
 
-/** Records in a form's open recorder sheet for about a second, and keeps the take. */
-export async function keepTake(page: Page) {
-  await expect(page.getByText(/^0:0[1-9]\.\d$/)).toBeVisible();
+/** Records at least `secondCount` seconds in a form's open recorder sheet, and keeps the take. */
+export async function keepTake(page: Page, secondCount = 1) {
+  await waitForTakeDuration(page, secondCount);
   await pressButton(page, 'Stop recording');
   await pressButton(page, 'Keep');
 }
