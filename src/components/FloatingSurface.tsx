@@ -16,5 +16,8 @@ export function FloatingSurface({ style, ...viewProps }: ViewProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   capsule: { borderRadius: radii.round },
-  raised: { backgroundColor: colors.floatingBackground, boxShadow: shadows.floating },
+  raised: {
+    backgroundColor: colors.floatingBackground,
+    boxShadow: `0 0 0 1px ${colors.overlayEdgeColor}, ${shadows.floating}`,
+  },
 }));

@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.large,
     borderRadius: radii.card,
     backgroundColor: colors.floatingBackground,
-    boxShadow: shadows.toast,
+    boxShadow: `0 0 0 1px ${colors.overlayEdgeColor}, ${shadows.toast}`,
   },
   message: { flexShrink: 1, paddingVertical: spacing.medium },
 }));

@@ -19,8 +19,8 @@ export const lightColors = {
   textPrimary: '#111114',
   textMuted: '#66666C',
   dividerColor: '#DADADF',
-  /** Outlines a sheet where the backdrop cannot darken the screen. */
-  sheetEdgeColor: 'transparent',
+  /** Outlines sheets, toasts and floating controls where a shadow or backdrop is invisible. */
+  overlayEdgeColor: 'transparent',
   /** Unplayed bars and chevrons. Its contrast is too low for text. */
   inactiveColor: '#C4C4CA',
   primaryColor: '#0066D6',
@@ -57,7 +57,7 @@ export const darkColors: ThemeColors = {
   textPrimary: '#FFFFFF',
   textMuted: '#A1A1A8',
   dividerColor: '#38383B',
-  sheetEdgeColor: '#38383B',
+  overlayEdgeColor: '#48484D',
   inactiveColor: '#5C5C61',
   primaryColor: '#4DA3FF',
   errorColor: '#FF6961',

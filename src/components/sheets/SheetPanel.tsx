@@ -126,7 +126,7 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
-    boxShadow: `0 0 0 1px ${colors.sheetEdgeColor}`,
+    boxShadow: `0 0 0 1px ${colors.overlayEdgeColor}`,
   },
   fullHeightPanel: { flex: 1, backgroundColor: colors.formBackground },
   header: { zIndex: 1 },
