@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -13,11 +13,11 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** Fades out the content that scrolls beneath a toolbar or the tab bar. */
+/** Fades out the content that scrolls beneath a footer or the tab bar. */
 export function BottomFade({ background, height, opaqueOffset = 1, style }: Props): ReactNode {
   const color = useTheme().colors[background];
-  // Ids are global in a browser, where both fades can be mounted at once.
-  const gradientId = `${background}Fade`;
+  // Ids are global in a browser, where several fades can be mounted at once.
+  const gradientId = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={[styles.fade, style]}>
       <Svg width="100%" height={height}>

@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { BottomFade } from './BottomFade';
 import { useCloseRoute } from './navigation';
 import { RoundButton } from './RoundButton';
 
 const TITLE_SCROLL_OFFSET = 28;
+const FOOTER_FADE_HEIGHT = spacing.extraLarge;
 // A longer title, such as a full name, would fill a small phone at the large size.
 const MAX_LARGE_TITLE_LENGTH = 22;
 
@@ -49,6 +51,7 @@ export function ScreenFrame(props: Props): ReactNode {
   const hasHeader = !isTab || Boolean(title || actions);
   const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = Math.max(insets.bottom, spacing.large) + (isTab ? sizes.tabBar : 0);
+  const backgroundToken = background === 'plain' ? 'screenBackground' : 'groupedBackground';
 
   const heading = title !== undefined && (
     <View style={styles.heading}>
@@ -71,10 +74,7 @@ export function ScreenFrame(props: Props): ReactNode {
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-        {
-          backgroundColor:
-            colors[background === 'plain' ? 'screenBackground' : 'groupedBackground'],
-        },
+        { backgroundColor: colors[backgroundToken] },
       ]}
     >
       <View
@@ -102,7 +102,7 @@ export function ScreenFrame(props: Props): ReactNode {
       </View>
       {renderContent({
         heading,
-        paddingBottom: spacing.large + (footer ? 0 : bottomInset),
+        paddingBottom: footer ? FOOTER_FADE_HEIGHT : spacing.large + bottomInset,
         scrollProps: {
           keyboardShouldPersistTaps: 'handled',
           scrollEventThrottle: 16,
@@ -110,7 +110,16 @@ export function ScreenFrame(props: Props): ReactNode {
             setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET),
         },
       })}
-      {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <BottomFade
+            background={backgroundToken}
+            height={FOOTER_FADE_HEIGHT}
+            style={styles.footerFade}
+          />
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -139,4 +148,5 @@ const useStyles = createStyles((colors) => ({
     paddingTop: spacing.small,
     paddingHorizontal: spacing.large,
   },
+  footerFade: { top: -FOOTER_FADE_HEIGHT, left: 0, right: 0 },
 }));

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BottomFade } from '@/components/BottomFade';
 import { RoundButton } from '@/components/RoundButton';
 import { showErrorToast, showFailureToast, showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
@@ -11,8 +10,6 @@ import { useAddRoutes } from '@/hooks/useAddRoutes';
 import { usePlayAll } from '@/hooks/usePlayAll';
 import { type WordFilter } from '@/hooks/useWordList';
 import { createStyles, radii, shadows, sizes, spacing } from '@/theme';
-
-const FADE_HEIGHT = 28;
 
 function PlayAllButton({
   filter,
@@ -55,7 +52,6 @@ export function WordListToolbar({ profile, filter, onAdd }: Props): ReactNode {
   const { openNewWord } = useAddRoutes();
   return (
     <View style={styles.toolbar}>
-      <BottomFade background="screenBackground" height={FADE_HEIGHT} style={styles.fade} />
       <PlayAllButton filter={filter} isDisabled={profile.wordCount === 0} />
       {!profile.isReadOnly && (
         <>
@@ -92,12 +88,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.extraLarge + spacing.tiny,
-  },
-  // The offsets undo the padding of the screen's footer.
-  fade: {
-    top: -FADE_HEIGHT - spacing.small,
-    left: -spacing.large,
-    right: -spacing.large,
   },
   recordButton: {
     width: sizes.recordButton,
