@@ -4,9 +4,9 @@ import type { StoreFailure } from '@/billing/storeRequests';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StoreTransaction, TransactionOutcome } from '@/hooks/useStoreTransaction';
 
-import { Notice } from '../Notice';
+import { PinnedNotice } from '../PinnedNotice';
 
-type NoticeContent = ComponentProps<typeof Notice>;
+type NoticeContent = ComponentProps<typeof PinnedNotice>;
 
 const UNAVAILABLE_NOTICE: NoticeContent = {
   tone: 'warning',
@@ -67,5 +67,5 @@ export function TransactionNotice({ transaction }: { transaction: StoreTransacti
   const notice = outcome && (request === 'restore' ? RESTORE_NOTICES : OUTCOME_NOTICES)[outcome];
   // `Notice` announces only its errors.
   useAnnouncement(notice?.tone === 'error' ? undefined : notice?.title);
-  return notice && <Notice {...notice} />;
+  return notice && <PinnedNotice {...notice} />;
 }

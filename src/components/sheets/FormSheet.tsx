@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, createStyles, spacing } from '@/theme';
 
 import { HAS_NATIVE_FORM_SHEET, useCloseRoute } from '../navigation';
-import { Notice } from '../Notice';
+import { PinnedNotice } from '../PinnedNotice';
 import { RoundButton } from '../RoundButton';
 import { ScrollContent } from '../ScrollContent';
 import { SheetHeader } from './SheetHeader';
@@ -68,7 +68,7 @@ export function FormSheet({
     <>
       {errorMessage ? (
         <View style={styles.error}>
-          <Notice tone="error" message={errorMessage} />
+          <PinnedNotice tone="error" message={errorMessage} />
         </View>
       ) : null}
       {isScrollable ? (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
-import { Notice } from '@/components/Notice';
+import { PinnedNotice } from '@/components/PinnedNotice';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -151,7 +151,7 @@ function PreviewList(props: Props & { preview: ImportPreview; isOutdated: boolea
       }}
       footer={
         <>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {errorMessage && <PinnedNotice tone="error" message={errorMessage} />}
           <Button
             label={blocker ?? describeImportAction(plan.rowCounts.newWord)}
             isDisabled={blocker !== null}
