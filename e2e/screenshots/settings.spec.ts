@@ -89,7 +89,7 @@ test('recently deleted', async ({ page }) => {
     const deletedAt = Date.now() - daysAgo * DAY_MS;
     await runSql(page, `update ${table} set deleted_at = ${deletedAt} where ${condition}`);
   }
-  await expect(page.getByText(/ 1 day left/)).toBeVisible();
+  await expect(page.getByText(/ 1\sday left/)).toBeVisible();
   await captureScreen(page, 'recently-deleted-full');
 
   await openRow(page, 'Delete now, flutterby');

@@ -16,7 +16,7 @@ test.each([
   [0, 0, 'Newborn', '0 mo'],
   [0, 1, '1 month', '1 mo'],
   [1, 0, '1 year', '1 y'],
-  [2, 4, '2 years 4 months', '2 y 4 mo'],
+  [2, 4, '2 years 4 months', '2 y\u00a04 mo'],
 ])('%i years and %i months are %s', (years, months, longAge, shortAge) => {
   expect(formatLongAge({ years, months })).toBe(longAge);
   expect(formatShortAge({ years, months })).toBe(shortAge);
@@ -46,7 +46,11 @@ test.each([
 });
 
 test('joinDetails skips absent parts and isolates right-to-left ones', () => {
-  expect(joinDetails('נועה', null, false, '8 Jan')).toBe('\u200e\u2068נועה\u2069 · 8 Jan');
+  expect(joinDetails('נועה', null, false, 'Today')).toBe('\u200e\u2068נועה\u2069 · Today');
+});
+
+test('joinDetails binds a number to its unit with a no-break space', () => {
+  expect(joinDetails('Jan 2026', '3 words')).toBe('Jan 2026 · 3\u00a0words');
 });
 
 test.each([

@@ -6,6 +6,9 @@ const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 
 const RIGHT_TO_LEFT_LETTER = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
 
+const NO_BREAK_SPACE = '\u00a0';
+const SPACE_AFTER_DIGIT = /(\d) /g;
+
 const numberFormat = new Intl.NumberFormat();
 
 /** `1,480`. */
@@ -25,10 +28,10 @@ export function formatLongAge({ years, months }: Age): string {
   return months === 0 ? yearText : `${yearText} ${formatCount(months, 'month')}`;
 }
 
-/** `2 y 4 mo`. */
+/** `2 y 4 mo`, which never wraps between the years and the months. */
 export function formatShortAge({ years, months }: Age): string {
   if (years === 0) return `${months} mo`;
-  return months === 0 ? `${years} y` : `${years} y ${months} mo`;
+  return months === 0 ? `${years} y` : `${years} y${NO_BREAK_SPACE}${months} mo`;
 }
 
 function formatSeconds(secondCount: number): string {
@@ -67,9 +70,13 @@ export function isolateText(text: string): string {
   return RIGHT_TO_LEFT_LETTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the parts that are present with a middle dot. A number wraps together with its unit. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.flatMap((part) => (part ? isolateText(part) : [])).join(' · ');
+  return parts
+    .flatMap((part) =>
+      part ? isolateText(part.replace(SPACE_AFTER_DIGIT, `$1${NO_BREAK_SPACE}`)) : [],
+    )
+    .join(' · ');
 }
 
 /** Joins the parts that are present into an accessibility label. */
@@ -77,12 +84,12 @@ export function joinLabelParts(...parts: (string | null | undefined | false)[]):
   return parts.filter(Boolean).join(', ');
 }
 
-/** `2 years 4 months · 148 words`. */
 /** A joined or recovered profile has no timestamp until its first page is pulled. */
 export function isAwaitingFirstPull({ updatedAt, isReadOnly }: ProfileSummary): boolean {
   return updatedAt === 0 && !isReadOnly;
 }
 
+/** `2 years 4 months · 148 words`. */
 export function formatProfileDetails(profile: ProfileSummary, today: CalendarDate): string {
   const age = calculateAge(profile.birthDate, today);
   const emptyText = isAwaitingFirstPull(profile) ? 'On its way' : 'No words yet';

@@ -34,7 +34,7 @@ const findChart = (name = 'Words by age') => screen.findByRole('adjustable', { n
 
 test('the chart starts at the latest month of age', async () => {
   await openGrowth(3);
-  expect(await findChart()).toHaveAccessibilityValue({ text: '3 words · 1 year · 2 new' });
+  expect(await findChart()).toHaveAccessibilityValue({ text: /^3\swords · 1\syear · 2\snew$/ });
 });
 
 test('a screen reader steps through the months and stops at the first', async () => {
@@ -42,7 +42,7 @@ test('a screen reader steps through the months and stops at the first', async ()
 
   await adjustSlider('Words by age', 'decrement');
   await adjustSlider('Words by age', 'decrement');
-  expect(await findChart()).toHaveAccessibilityValue({ text: '1 word · 11 months · 1 new' });
+  expect(await findChart()).toHaveAccessibilityValue({ text: /^1\sword · 11\smonths · 1\snew$/ });
 });
 
 test('a touch selects the nearest month', async () => {

@@ -42,7 +42,7 @@ function NewCode({ code }: { code: string }): ReactNode {
             isTabular
             style={styles.line}
           >
-            {line.join(' - ')}
+            {line.join('-')}
           </AppText>
         ))}
       </Card>

@@ -17,7 +17,6 @@ import { createStyles, radii, spacing, useProfilePalette } from '@/theme';
 // Below this width, in units of the text size, the waveform would squeeze the text.
 const MIN_WIDTH_FOR_WAVEFORM = 350;
 const MARKER_SIZE = 12;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface Props {
   version: Version;
@@ -45,7 +44,7 @@ export function VersionRow({ version, profile, isCurrent, isOldest }: Props): Re
     <>
       <AppText variant="childSmall">{childForm}</AppText>
       <AppText variant="secondary" color="textMuted">
-        {joinDetails(date, age && formatShortAge(age).replaceAll(' ', NO_BREAK_SPACE))}
+        {joinDetails(date, age && formatShortAge(age))}
       </AppText>
     </>
   );
