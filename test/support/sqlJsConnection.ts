@@ -1,6 +1,7 @@
 import initSqlJs, { type Database } from 'sql.js';
 
 import type { DatabaseConnection, SqlValue } from '@/services/database/DatabaseConnection';
+import { createStatementCache, type StatementCache } from '@/services/database/statementCache';
 
 let sqlJs: ReturnType<typeof initSqlJs> | undefined;
 
@@ -12,8 +13,24 @@ export interface MemoryDatabase {
   dispose(): void;
 }
 
+function createSqlJsStatementCache(database: Database): StatementCache {
+  return createStatementCache(async (source) => {
+    const statement = database.prepare(source);
+    return {
+      async execute(parameters) {
+        statement.bind(parameters);
+        const rows: SqlValue[][] = [];
+        while (statement.step()) rows.push(statement.get() as SqlValue[]);
+        return rows;
+      },
+      finalize: async () => void statement.free(),
+    };
+  });
+}
+
 export function createMemoryDatabase(initialBytes?: Uint8Array): MemoryDatabase {
   let database: Database | undefined;
+  let statements: StatementCache | undefined;
   return {
     async open() {
       sqlJs ??= initSqlJs();
@@ -26,14 +43,11 @@ export function createMemoryDatabase(initialBytes?: Uint8Array): MemoryDatabase 
       return {
         execute: async (script) => void getDatabase().exec(script),
         query: async (statement, parameters) => {
-          const prepared = getDatabase().prepare(statement, parameters);
-          try {
-            const rows: SqlValue[][] = [];
-            while (prepared.step()) rows.push(prepared.get() as SqlValue[]);
-            return rows;
-          } finally {
-            prepared.free();
-          }
+          const currentDatabase = getDatabase();
+          return (statements ??= createSqlJsStatementCache(currentDatabase)).query(
+            statement,
+            parameters,
+          );
         },
         close: async () => {
           isClosed = true;
@@ -45,6 +59,8 @@ export function createMemoryDatabase(initialBytes?: Uint8Array): MemoryDatabase 
     dispose: () => database?.close(),
     exportBytes() {
       if (!database) throw new Error('The database has not been opened');
+      // An export frees every prepared statement.
+      statements = undefined;
       return database.export();
     },
   };

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseConnection, SqlValue } from './DatabaseConnection';
+import { createStatementCache } from './statementCache';
 
 const DATABASE_NAME = 'lellow.db';
 
@@ -8,19 +9,23 @@ export async function openSqliteDatabase(): Promise<DatabaseConnection> {
   // Android mounts the app again when it recreates the activity. The cached connection would then
   // have two owners, and the first one's garbage collection would close it.
   const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
-  return {
-    execute: (script) => database.execAsync(script),
-    async query(source, parameters) {
-      const statement = await database.prepareAsync(source);
-      try {
+  const statements = createStatementCache(async (source) => {
+    const statement = await database.prepareAsync(source);
+    return {
+      async execute(parameters) {
         const result =
           await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // After a failed statement this rejects too, which would hide the SQL error.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
+        return result.getAllAsync();
+      },
+      finalize: () => statement.finalizeAsync(),
+    };
+  });
+  return {
+    execute: (script) => database.execAsync(script),
+    query: statements.query,
+    async close() {
+      await statements.clear();
+      await database.closeAsync();
     },
-    close: () => database.closeAsync(),
   };
 }
