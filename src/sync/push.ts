@@ -118,6 +118,8 @@ export async function uploadAllRecords(
   let request = markRejectionHandled(
     sendChanges(context, session, batch.changes, { cursor, mode }),
   );
+  // The first request leaves before the second batch is read.
+  if (batch.wordCount === UPLOAD_BATCH_WORD_COUNT) await yieldToEventLoop();
   while (batch) {
     context.reportProgress({ step: 'upload', ...counts });
     const nextBatch: UploadBatch | null =
