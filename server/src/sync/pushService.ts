@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Caller } from '../access/repository.js';
 import {
   authorizeProfile,
@@ -19,6 +20,8 @@ import { areChangesStoredVerbatim } from './verbatimChanges.js';
 import { isCompleteChange } from './recordFactory.js';
 import type { PushEnvelope, PushResponse } from './schemas.js';
 import { getRemainingWordCount, listDeletedWordIds } from './wordLimit.js';
+
+const compiledChangeSchema = z.compile(changeSchema, { strict: true });
 
 /** Locks the profile, which the owner's first push creates. */
 async function authorizePush(
@@ -99,7 +102,7 @@ export async function pushChanges(
   if (push.changes.length > MAX_PUSH_CHANGE_COUNT) {
     throw new ApiError('too_many_changes', `changes exceeds ${MAX_PUSH_CHANGE_COUNT} items`);
   }
-  const changes = push.changes.map((change) => changeSchema.safeParse(change).data);
+  const changes = push.changes.map((change) => compiledChangeSchema.safeParse(change).data);
   const { hasWrites, ...response } = await runTransaction(context.database, (transaction) =>
     writePush(context, transaction, caller, push, changes),
   );
