@@ -51,13 +51,17 @@ export async function applyChanges(
 ): Promise<{ results: ChangeResult[]; records: RecordSet }> {
   const { profileId, now } = policy;
   const validChanges = changes.filter((change) => change !== undefined);
-  const records = await loadRecordSet(transaction, profileId, validChanges);
+  const changeIds = validChanges
+    .filter(({ entity }) => entity !== 'historyEvent')
+    .map(({ id }) => id);
+  const [records, receipts] = await Promise.all([
+    loadRecordSet(transaction, profileId, validChanges),
+    listReceipts(transaction, profileId, changeIds),
+  ]);
   // Repeating a create or an immutable event has no effect, so neither needs a receipt.
   const needsReceipt = ({ entity, recordId }: Change): boolean =>
     entity !== 'historyEvent' && records.findRecord(entity, recordId) !== undefined;
 
-  const changeIds = validChanges.filter(needsReceipt).map(({ id }) => id);
-  const receipts = await listReceipts(transaction, profileId, changeIds);
   const statusByChangeId = new Map(receipts.map(({ changeId, status }) => [changeId, status]));
   const newReceipts: Receipt[] = [];
 
