@@ -25,6 +25,8 @@ import {
 } from './wordChanges';
 import { assertCanAddWords, requireWritableProfile } from './writeRules';
 
+const wordEditSchema = wordInputSchema.partial();
+
 /** The form chooses `wordId` when it opens, so that saving twice stores one word. */
 export function createWord(
   journal: Journal,
@@ -101,7 +103,7 @@ export async function editWord(
   word: Word,
   input: Partial<WordInput>,
 ): Promise<void> {
-  const { meaning, ...values } = wordInputSchema.partial().parse(input);
+  const { meaning, ...values } = wordEditSchema.parse(input);
   const fields = pickChangedFields(word, { ...values, meaning: meaning === '' ? null : meaning });
   if (Object.keys(fields).length === 0) return;
 
