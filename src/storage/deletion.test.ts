@@ -71,6 +71,13 @@ test.each([
   expect(await listDeletedItems(journal)).toHaveLength(expectedCount);
 });
 
+test('a purge with nothing expired does not write', async () => {
+  const listener = jest.fn();
+  journal.database.subscribe(listener);
+  await purgeExpiredItems(journal);
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('purging a version deletes its current and replaced recordings only', async () => {
   const versionId = await addTestVersion(journal, wordId, {
     audio: await addTestRecording(journal),

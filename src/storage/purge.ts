@@ -128,21 +128,35 @@ async function enqueuePurgesAfterDeletes(
   }));
 }
 
-/** Permanently deletes what has been in Recently deleted for 30 days. */
-export function purgeExpiredItems(journal: Journal): Promise<void> {
-  const expiryTime = journal.clock.getTime() - DELETED_RETENTION_DAYS * DAY_MS;
-  return writeAndReleaseMedia(journal, async (session) => {
-    const selectExpiredRows = (
-      table: typeof words | typeof versions,
-      wordId: SQLiteColumn,
-    ): Promise<{ id: string; profileId: string }[]> =>
-      session
-        .select({ id: table.id, profileId: table.profileId })
-        .from(table)
-        .where(and(lte(table.deletedAt, expiryTime), canExpireLocally(table.profileId, wordId)));
-    const expiredWords = await selectExpiredRows(words, words.id);
-    const expiredVersions = await selectExpiredRows(versions, versions.wordId);
+async function selectExpiredRecords(
+  session: Session,
+  expiryTime: Timestamp,
+): Promise<Record<'expiredWords' | 'expiredVersions', { id: string; profileId: string }[]>> {
+  const selectRows = (
+    table: typeof words | typeof versions,
+    wordId: SQLiteColumn,
+  ): Promise<{ id: string; profileId: string }[]> =>
+    session
+      .select({ id: table.id, profileId: table.profileId })
+      .from(table)
+      .where(and(lte(table.deletedAt, expiryTime), canExpireLocally(table.profileId, wordId)));
+  return {
+    expiredWords: await selectRows(words, words.id),
+    expiredVersions: await selectRows(versions, versions.wordId),
+  };
+}
 
+/** Permanently deletes what has been in Recently deleted for 30 days. */
+export async function purgeExpiredItems(journal: Journal): Promise<void> {
+  const expiryTime = journal.clock.getTime() - DELETED_RETENTION_DAYS * DAY_MS;
+  // This runs at launch, where even an empty write would make every screen read again.
+  const expired = await journal.database.read((session) =>
+    selectExpiredRecords(session, expiryTime),
+  );
+  if (expired.expiredWords.length + expired.expiredVersions.length === 0) return;
+
+  await writeAndReleaseMedia(journal, async (session) => {
+    const { expiredWords, expiredVersions } = await selectExpiredRecords(session, expiryTime);
     const references: MediaReference[][] = [];
     for (const profile of await session.select({ id: profiles.id }).from(profiles)) {
       const listIds = (rows: typeof expiredWords): string[] =>
