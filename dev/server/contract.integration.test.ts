@@ -223,6 +223,7 @@ describe.each([
 
     it('supersedes an older edit, and answers its repetition alike', async () => {
       const { wordId } = await addWord();
+      await owner.push(createChange({ entity: 'word', fields: { meaning: 'new' } }, wordId));
       const edit = createChange(
         { entity: 'word', updatedAt: 1, fields: { meaning: 'old' } },
         wordId,
