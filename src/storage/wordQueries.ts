@@ -10,7 +10,7 @@ import type { Journal } from './Journal';
 import { NEWEST_VERSION_FIRST, versionColumns, wordColumns } from './records';
 import { versions, words } from './schema';
 
-const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 30;
 
 /** The sort columns' values in the last row of the previous page. */
 export type WordCursor = (string | number)[];

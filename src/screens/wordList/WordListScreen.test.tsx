@@ -133,7 +133,7 @@ test.each(['Add word', 'Record'])(
 
 test('reaching the end of the list loads the next page', async () => {
   await openWordList((journal, profileId) => addNumberedWords(journal, profileId, 60));
-  await waitFor(() => expect(getListedWords()).toHaveLength(50));
+  await waitFor(() => expect(getListedWords()).toHaveLength(30));
   fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
 
   await waitFor(() => expect(getListedWords()).toHaveLength(60));

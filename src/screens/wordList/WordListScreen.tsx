@@ -84,7 +84,7 @@ export function WordListScreen({ profileId }: { profileId: string }): ReactNode 
             keyExtractor: (word) => word.id,
             renderItem: ({ item }) => <WordRow word={item} color={profile.color} />,
             onEndReached: wordList.loadNextPage,
-            onEndReachedThreshold: 2,
+            onEndReachedThreshold: 1,
             ListFooterComponent:
               profile.wordCount > 0 ? <View style={styles.playerSpacer} /> : null,
             ListEmptyComponent: (
